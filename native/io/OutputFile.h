@@ -1,0 +1,36 @@
+#pragma once
+
+#include <cstddef>
+#include <cstdint>
+#include <string>
+
+#include "common/JobError.h"
+
+namespace giusto {
+
+// `storage_full` for ENOSPC and EDQUOT, otherwise `unexpected_error`.
+JobError createWriteError(const std::string& path, int errorNumber);
+
+// Creates or truncates a file, and removes it on destruction unless commit() succeeded.
+// Every failure is thrown as createWriteError().
+class OutputFile {
+ public:
+  explicit OutputFile(const std::string& path);
+  ~OutputFile();
+  OutputFile(const OutputFile&) = delete;
+  OutputFile& operator=(const OutputFile&) = delete;
+
+  const std::string& getPath() const { return path_; }
+
+  void append(const void* bytes, size_t byteCount);
+  // Waits until the content is in storage, so that it survives a power loss.
+  void flushToStorage();
+  void commit();
+
+ private:
+  std::string path_;
+  int descriptor_;
+  bool isCommitted_ = false;
+};
+
+}  // namespace giusto
