@@ -9,6 +9,7 @@ export type ErrorCode =
   | 'gallery_access_denied'
   | 'file_unavailable'
   | 'audio_missing'
+  | 'newer_database'
   | 'offline'
   | 'cancelled'
   | 'unexpected_error';
