@@ -17,11 +17,13 @@ export interface PcmFile {
 }
 
 export function convertFramesToMs(frameCount: number): number {
+  'worklet';
   return (frameCount * 1000) / SAMPLE_RATE_HZ;
 }
 
 /** Rounds down, so that an export never exceeds its target duration. */
 export function convertMsToFrames(durationMs: number): number {
+  'worklet';
   return Math.floor((durationMs * SAMPLE_RATE_HZ) / 1000 + FRAME_EPSILON);
 }
 
