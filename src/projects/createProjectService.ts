@@ -18,7 +18,7 @@ import {
 import { removeUnusedPaths } from './removeUnusedPaths';
 import { replaceSettings } from './settingsRepository';
 import { updateRow } from './sqlRows';
-import { createStoragePaths, getAudioUri } from './storagePaths';
+import { createStoragePaths } from './storagePaths';
 
 export interface ProjectService extends PcmCache {
   /** For the import and export services, which write their own rows. */
@@ -82,8 +82,7 @@ export function createProjectService(
         return ownRecords;
       });
       await removeUnusedPaths(device.files, [
-        paths.resolveUri(getAudioUri(projectId)),
-        paths.getPcmPath(projectId),
+        ...paths.getProjectPaths(projectId),
         ...records.map(({ id }) => paths.getExportDirectory(id)),
       ]);
     },

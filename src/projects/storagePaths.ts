@@ -24,13 +24,20 @@ export function createStoragePaths({
 }: FileStorage) {
   const exportsDirectory = `${documentsDirectory}/${EXPORTS_DIRECTORY}`;
   const pcmDirectory = `${cacheDirectory}/${PCM_DIRECTORY}`;
+  const resolveUri = (uri: string) => `${documentsDirectory}/${uri}`;
+  const getPcmPath = (projectId: string) => `${pcmDirectory}/${projectId}`;
   return {
     audioDirectory: `${documentsDirectory}/${AUDIO_DIRECTORY}`,
     exportsDirectory,
     pcmDirectory,
     renderPath: `${cacheDirectory}/${RENDER_FILE}`,
-    resolveUri: (uri: string) => `${documentsDirectory}/${uri}`,
+    resolveUri,
     getExportDirectory: (recordId: string) => `${exportsDirectory}/${recordId}`,
-    getPcmPath: (projectId: string) => `${pcmDirectory}/${projectId}`,
+    getPcmPath,
+    /** The stored audio and the cached PCM. */
+    getProjectPaths: (projectId: string) => [
+      resolveUri(getAudioUri(projectId)),
+      getPcmPath(projectId),
+    ],
   };
 }
