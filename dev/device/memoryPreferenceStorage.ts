@@ -1,0 +1,10 @@
+import type { Storage } from 'redux-persist';
+
+export function createMemoryPreferenceStorage(): Storage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+    removeItem: async key => values.delete(key),
+  };
+}
