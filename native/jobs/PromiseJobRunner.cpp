@@ -13,10 +13,7 @@ namespace react = facebook::react;
 
 class FloatBuffer : public jsi::MutableBuffer {
  public:
-  explicit FloatBuffer(std::vector<float> values) : values_(std::move(values)) {
-    // Hermes treats an ArrayBuffer with null data as detached.
-    values_.reserve(1);
-  }
+  explicit FloatBuffer(std::vector<float> values) : values_(std::move(values)) {}
 
   size_t size() const override { return values_.size() * sizeof(float); }
   uint8_t* data() override { return reinterpret_cast<uint8_t*>(values_.data()); }
