@@ -14,7 +14,7 @@ if(ANDROID)
   include(android.cmake)
 endif()
 
-foreach(name IN ITEMS jobs io stage transcoder analysis)
+foreach(name IN ITEMS jobs io stage renderer transcoder analysis)
   if(EXISTS ${CMAKE_CURRENT_SOURCE_DIR}/${name}/CMakeLists.txt)
     add_subdirectory(${name})
     list(APPEND GIUSTO_LIBRARIES giusto_${name})
