@@ -9,7 +9,7 @@ const MAX_BASE_NAME_BYTES = 240;
 /** Reserved on Android, iOS, FAT cards or Windows. */
 const RESERVED_CHARACTERS = /[/\\:*?"<>|]/g;
 /** Control characters, unpaired surrogates, and the marks that reorder the displayed extension. */
-const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
+const INVISIBLE_CHARACTER = /^[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]$/u;
 /** A leading dot hides a file, and Windows drops trailing dots and spaces. */
 const OUTER_DOTS_AND_SPACES = /^[.\s]+|[.\s]+$/g;
 /** Has a letter and no space, so that "Sonata No. 5" and "Take 1.2" keep their endings. */
@@ -37,8 +37,9 @@ function truncateToByteCount(text: string, maxByteCount: number): string {
 
 /** Makes any text a non-empty name, without an extension, that every file system accepts. */
 export function sanitizeBaseName(text: string): string {
-  const safeText = text
-    .replace(INVISIBLE_CHARACTERS, ' ')
+  const safeText = Array.from(text)
+    .map(character => (INVISIBLE_CHARACTER.test(character) ? ' ' : character))
+    .join('')
     .normalize('NFC')
     .replace(RESERVED_CHARACTERS, '-')
     .replace(/\s+/g, ' ')
