@@ -48,6 +48,9 @@ module.exports = {
       testEnvironmentOptions: {
         customExportConditions: ['require', 'react-native'],
       },
+      transform: {
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
         '@shopify/react-native-skia/jestSetup.js',
