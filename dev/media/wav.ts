@@ -12,18 +12,17 @@ export interface AudioClip {
   sampleRate: number;
 }
 
-/** A WAV file of 32-bit float samples. */
-export function encodeWav({
-  samples,
-  channels,
-  sampleRate,
-}: AudioClip): Uint8Array {
-  const bytes = new Uint8Array(HEADER_BYTES + samples.byteLength);
+/** The header of a WAV file whose 32-bit float samples take `dataByteCount` bytes. */
+export function createWavHeader(
+  { channels, sampleRate }: Omit<AudioClip, 'samples'>,
+  dataByteCount: number,
+): Uint8Array {
+  const bytes = new Uint8Array(HEADER_BYTES);
   const header = new DataView(bytes.buffer);
   const writeText = (offset: number, text: string) =>
     bytes.set(new TextEncoder().encode(text), offset);
   writeText(0, 'RIFF');
-  header.setUint32(4, bytes.length - 8, true);
+  header.setUint32(4, HEADER_BYTES + dataByteCount - 8, true);
   writeText(8, 'WAVEfmt ');
   header.setUint32(16, FORMAT_CHUNK_BYTES, true);
   header.setUint16(20, FLOAT_FORMAT_TAG, true);
@@ -33,8 +32,15 @@ export function encodeWav({
   header.setUint16(32, channels * BYTES_PER_SAMPLE, true);
   header.setUint16(34, 8 * BYTES_PER_SAMPLE, true);
   writeText(36, 'data');
-  header.setUint32(40, samples.byteLength, true);
-  new Float32Array(bytes.buffer, HEADER_BYTES).set(samples);
+  header.setUint32(40, dataByteCount, true);
+  return bytes;
+}
+
+/** A WAV file of 32-bit float samples. */
+export function encodeWav(clip: AudioClip): Uint8Array {
+  const bytes = new Uint8Array(HEADER_BYTES + clip.samples.byteLength);
+  bytes.set(createWavHeader(clip, clip.samples.byteLength));
+  new Float32Array(bytes.buffer, HEADER_BYTES).set(clip.samples);
   return bytes;
 }
 
