@@ -8,7 +8,7 @@ function getSystemErrorCode(error: unknown): string | undefined {
   return (error as NodeJS.ErrnoException).code;
 }
 
-function rethrowWriteError(error: unknown): never {
+export function rethrowWriteError(error: unknown): never {
   throw getSystemErrorCode(error) === 'ENOSPC'
     ? new AppError('storage_full', String(error))
     : error;
