@@ -1,0 +1,3 @@
+import { buildStage } from './buildStage.mjs';
+
+console.log(await buildStage());
