@@ -45,6 +45,7 @@ export function createStandInMediaPicker(
         uri: `content://${location}/${pickId}`,
         name: file.name,
         byteCount: file.byteCount,
+        requiresCopy: true,
         async getLocalPath() {
           const path = `${copyDirectory}/${pickId}`;
           const bytes = await file.readBytes();

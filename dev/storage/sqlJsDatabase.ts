@@ -1,5 +1,6 @@
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import { AppError } from '../../src/core/AppError';
+import { createSerialQueue } from '../../src/core/serialQueue';
 import type {
   SqlDatabase,
   SqlRow,
@@ -28,7 +29,7 @@ export async function openSqlJsDatabase({
   sqlJsModule ??= initSqlJs(wasmUrl ? { locateFile: () => wasmUrl } : {});
   // sql.js writes into the array that it is given.
   const database = new (await sqlJsModule).Database(initialBytes?.slice());
-  let queue: Promise<unknown> = Promise.resolve();
+  const runInOrder = createSerialQueue();
 
   function runStatement(sql: string, parameters: SqlValue[] = []): SqlRow[] {
     try {
@@ -62,7 +63,7 @@ export async function openSqlJsDatabase({
   }
 
   function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(async () => {
+    return runInOrder(async () => {
       const revision = getRevision();
       const value = await operation();
       if (onChange && getRevision() !== revision) {
@@ -70,8 +71,6 @@ export async function openSqlJsDatabase({
       }
       return value;
     });
-    queue = result.catch(() => undefined);
-    return result;
   }
 
   async function execute(sql: string, parameters?: SqlValue[]) {

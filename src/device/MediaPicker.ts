@@ -6,6 +6,8 @@ export interface PickedMedia {
   name: string;
   /** Null when the provider does not report a size. */
   byteCount: number | null;
+  /** True when getLocalPath makes a copy, which needs `byteCount` of free space. */
+  requiresCopy?: boolean;
   /**
    * Resolves with a readable local path, after downloading or copying the file if necessary.
    * Rejects with `file_unavailable` or `storage_full`, and can be called again after that.

@@ -23,7 +23,6 @@ const MAX_ESTIMATED_AUDIO_BYTES = 50_000_000;
 
 export interface ImportRequest {
   media: PickedMedia;
-  location: MediaLocation;
   /** The new project's Normalize setting. */
   normalize: boolean;
 }
@@ -41,10 +40,9 @@ export interface ImportService {
   ): AudioJob<ProjectEntry>;
 }
 
-/** The gallery has made its copy already; Files makes one when the import starts. */
-function estimateRequiredBytes({ media, location }: ImportRequest): number {
+function estimateRequiredBytes(media: PickedMedia): number {
   const byteCount = media.byteCount ?? 0;
-  const copyByteCount = location === 'files' ? byteCount : 0;
+  const copyByteCount = media.requiresCopy ? byteCount : 0;
   return copyByteCount + Math.min(byteCount, MAX_ESTIMATED_AUDIO_BYTES);
 }
 
@@ -92,7 +90,7 @@ export function createImportService(
 
     // Opening runs start-up recovery, which would remove this import's files.
     await projects.database.open();
-    await projects.ensureFreeSpace(estimateRequiredBytes(request));
+    await projects.ensureFreeSpace(estimateRequiredBytes(media));
     await files.createDirectory(paths.audioDirectory);
     steps.throwIfCancelled();
     const inputPath = await steps.waitUnlessCancelled(fetchMedia(media));
