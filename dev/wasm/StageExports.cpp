@@ -3,9 +3,8 @@
 #include <cstdint>
 #include <cstdlib>
 
+#include "WasmExport.h"
 #include "stage/Stage.h"
-
-#define WASM_EXPORT(name) extern "C" __attribute__((export_name(name)))
 
 using giusto::Stage;
 using giusto::StretchPlan;

@@ -16,7 +16,7 @@ const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'build', 'wasm');
 const LIBRARY_DIRECTORY = 'node_modules/signalsmith-stretch-source/common/cpp';
 
 /** Every .c and .cpp file directly in these directories is compiled. */
-const SOURCE_DIRECTORIES = ['native/stage', 'dev/wasm'];
+const SOURCE_DIRECTORIES = ['native/stage', 'native/analysis', 'dev/wasm'];
 const INCLUDED_DIRECTORIES = [
   'libs/signalsmith-stretch',
   'libs/pffft',

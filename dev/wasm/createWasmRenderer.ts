@@ -16,9 +16,9 @@ import { openWasmStage, type SampleSource } from './stageModule';
 /** About 10 ms of work between two turns of the event loop. */
 const RENDER_BLOCK_FRAME_COUNT = 16384;
 
-type FileStore = Pick<MemoryFileStorage, 'readFile' | 'writeFile'>;
+export type FileStore = Pick<MemoryFileStorage, 'readFile' | 'writeFile'>;
 
-function readSource(files: FileStore, source: PcmFile): SampleSource {
+export function readSource(files: FileStore, source: PcmFile): SampleSource {
   const { path, channels, frameCount } = source;
   try {
     const bytes = files.readFile(path);

@@ -1,0 +1,3 @@
+#pragma once
+
+#define WASM_EXPORT(name) extern "C" __attribute__((export_name(name)))
