@@ -48,7 +48,7 @@ interface SegmentedControlProps<Value> {
   value: Value;
   /** `menu` is the inverted, floating tab bar. */
   variant?: keyof typeof APPEARANCES;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 type LayoutsByIndex = Record<number, LayoutRectangle | undefined>;

@@ -17,7 +17,8 @@ interface StepButtonProps {
   text: string;
   /** For screen readers. */
   label: string;
-  variant: 'outlined' | 'heading' | 'mono';
+  /** `trailing` is `mono` set against the page's right margin. */
+  variant: 'outlined' | 'heading' | 'mono' | 'trailing';
   disabled?: boolean;
   /** Called once for a tap, and repeatedly with one group while the button is held. */
   onStep(group: EditGroup): void;
@@ -89,6 +90,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
     borderRadius: CORNER_RADIUS,
   },
-  heading: {},
+  heading: { minWidth: 64 },
   mono: { alignItems: 'center' },
+  trailing: { alignItems: 'flex-end' },
 }));

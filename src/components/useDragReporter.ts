@@ -7,6 +7,12 @@ import { useLatestRef } from './useLatestRef';
 /** Bounds React renders during a drag, and still lets an edit be heard within 150 ms. */
 const REPORT_INTERVAL_MS = 90;
 
+/** Pan options that leave vertical drags to the enclosing scroll view. */
+export const HORIZONTAL_DRAG_OFFSETS = {
+  activeOffsetX: [-4, 4] as [number, number],
+  failOffsetY: [-14, 14] as [number, number],
+};
+
 export interface DragReporter<Value> {
   /** A worklet to call on every frame of the drag. */
   reportMove(value: Value): void;

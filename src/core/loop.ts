@@ -4,9 +4,11 @@ import { mapToResultMs, mapToSourceMs, type TimeMap } from './timeMap';
 
 /** Result time. */
 export const MIN_LOOP_DURATION_MS = 500;
+export const LOOP_NUDGE_MS = 100;
 const DEFAULT_LOOP_DURATION_MS = 8000;
 
-export type LoopEdge = 'start' | 'end';
+export const LOOP_EDGES = ['start', 'end'] as const;
+export type LoopEdge = (typeof LOOP_EDGES)[number];
 
 /** Result time, unless a name says otherwise. */
 export interface LoopRegion {

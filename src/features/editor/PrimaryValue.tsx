@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { SPACING } from '../../theme';
+import { RULER_HEIGHT } from './rulerDrawing';
+
+interface PrimaryValueProps {
+  label: string;
+  decrement: ReactNode;
+  field: ReactNode;
+  increment: ReactNode;
+  ruler: ReactNode;
+  /** Replaces the ruler and turns the label red. */
+  errorMessage: string | null;
+}
+
+/** The large value at the top of the Tempo and Key tabs, with its steppers and ruler. */
+export function PrimaryValue({
+  label,
+  decrement,
+  field,
+  increment,
+  ruler,
+  errorMessage,
+}: PrimaryValueProps) {
+  return (
+    <View>
+      <AppText
+        variant="label"
+        color={errorMessage ? 'error' : 'textSecondary'}
+        isCentered
+      >
+        {label}
+      </AppText>
+      <View style={styles.valueRow}>
+        {decrement}
+        {field}
+        {increment}
+      </View>
+      <View style={styles.rulerRow}>
+        {errorMessage ? (
+          <AppText
+            variant="body"
+            color="error"
+            role="alert"
+            aria-live="polite"
+            isCentered
+          >
+            {errorMessage}
+          </AppText>
+        ) : (
+          ruler
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  valueRow: {
+    marginTop: SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  rulerRow: {
+    minHeight: RULER_HEIGHT,
+    marginTop: SPACING.xs,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,11 @@
+import { GuideLink } from '../editor/GuideLink';
+import { FlatTempoPanel } from './FlatTempoPanel';
+
+export function TempoTab() {
+  return (
+    <>
+      <FlatTempoPanel />
+      <GuideLink guideId="tempo" text="How Tempo works" />
+    </>
+  );
+}

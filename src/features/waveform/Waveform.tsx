@@ -1,0 +1,143 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { getAdjustableProps } from '../../components/adjustable';
+import { useLayoutWidth } from '../../components/useLayoutWidth';
+import { describeDuration } from '../../core/duration';
+import { LOOP_EDGES, type LoopEdge } from '../../core/loop';
+import { mapToResultMs } from '../../core/timeMap';
+import { createViewport } from '../../core/viewport';
+import { selectLoopRegion, selectTimeMap } from '../../store/editorSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { seekToResultMs } from '../../store/playback';
+import { PAGE_MARGIN } from '../../theme';
+import { LoopHandle } from '../loop/LoopHandle';
+import type { Playhead } from '../transport/usePlayhead';
+import { useSeekGesture } from './useSeekGesture';
+import { useViewportGesture, type ViewportControl } from './useViewport';
+import { BARS_TOP, getBarsHeight, WaveformCanvas } from './WaveformCanvas';
+
+const ACCESSIBLE_SEEK_STEP_MS = 5000;
+
+interface WaveformProps {
+  playhead: Playhead;
+  viewportControl: ViewportControl;
+  height: number;
+  onSelectLoopEdge(edge: LoopEdge): void;
+}
+
+export function Waveform({
+  playhead,
+  viewportControl,
+  height,
+  onSelectLoopEdge,
+}: WaveformProps) {
+  const dispatch = useAppDispatch();
+  const pyramid = useAppSelector(state => state.editor.waveform);
+  const resyncSourceMs = useAppSelector(
+    state => state.editor.playback.sourceMs,
+  );
+  const timeMap = useAppSelector(selectTimeMap);
+  const region = useAppSelector(selectLoopRegion);
+  const [width, handleLayout] = useLayoutWidth();
+  const { viewport } = viewportControl;
+  const { sourceMs } = playhead;
+  const playheadResultMs = useDerivedValue(() =>
+    mapToResultMs(timeMap, sourceMs.value),
+  );
+
+  // A dragged handle is ahead of the store, so its region takes precedence until the store has it.
+  const draggedRegion = useSharedValue(region);
+  const isDraggingHandle = useSharedValue(false);
+  useEffect(() => {
+    if (!isDraggingHandle.value) {
+      draggedRegion.value = region;
+    }
+  }, [region, draggedRegion, isDraggingHandle]);
+
+  // Turns the page when the playhead leaves a zoomed view. A loop keeps the view where the user put it.
+  useAnimatedReaction(
+    () => playheadResultMs.value / timeMap.resultDurationMs,
+    (fraction, previousFraction) => {
+      const { start, span } = viewport.value;
+      const wasVisible =
+        previousFraction !== null &&
+        previousFraction >= start &&
+        previousFraction <= start + span;
+      if (
+        !region &&
+        wasVisible &&
+        (fraction < start || fraction > start + span)
+      ) {
+        viewport.value = createViewport(fraction, span);
+      }
+    },
+  );
+
+  const gesture = useSimultaneousGestures(
+    useSeekGesture(playhead, viewport, timeMap, width),
+    useViewportGesture(viewportControl, width),
+  );
+
+  return (
+    <View style={styles.container}>
+      <GestureDetector gesture={gesture}>
+        <View
+          onLayout={handleLayout}
+          {...getAdjustableProps(
+            'Playback position',
+            describeDuration(mapToResultMs(timeMap, resyncSourceMs)),
+            direction =>
+              dispatch(
+                seekToResultMs(
+                  playheadResultMs.value + direction * ACCESSIBLE_SEEK_STEP_MS,
+                ),
+              ),
+          )}
+        >
+          <WaveformCanvas
+            pyramid={pyramid}
+            timeMap={timeMap}
+            viewport={viewport}
+            playheadResultMs={playheadResultMs}
+            loopRegion={draggedRegion}
+            width={width}
+            height={height}
+          />
+        </View>
+      </GestureDetector>
+      {region &&
+        LOOP_EDGES.map(edge => (
+          <LoopHandle
+            key={edge}
+            edge={edge}
+            region={region}
+            draggedRegion={draggedRegion}
+            isDraggingHandle={isDraggingHandle}
+            viewport={viewport}
+            durationMs={timeMap.resultDurationMs}
+            bounds={{
+              x: PAGE_MARGIN,
+              y: BARS_TOP,
+              width,
+              height: getBarsHeight(height),
+            }}
+            onSelect={onSelectLoopEdge}
+          />
+        ))}
+    </View>
+  );
+}
+
+// The margins are inside the container, so that a handle at either end can be touched there.
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: PAGE_MARGIN, overflow: 'hidden' },
+});

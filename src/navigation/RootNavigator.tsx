@@ -1,0 +1,42 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { EditorScreen } from '../screens/EditorScreen';
+import { LibraryScreen } from '../screens/LibraryScreen';
+import { DARK_COLORS, LIGHT_COLORS, useIsDarkTheme } from '../theme';
+import type { RouteParameters } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+const LIGHT_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: LIGHT_COLORS.background },
+};
+const DARK_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: DARK_COLORS.background },
+};
+
+export function RootNavigator() {
+  const theme = useIsDarkTheme() ? DARK_THEME : LIGHT_THEME;
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return (
+    <NavigationContainer theme={theme}>
+      {/* A back swipe from anywhere on the screen would compete with rulers and handles. */}
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation,
+          fullScreenGestureEnabled: false,
+        }}
+      >
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,40 @@
+import { mapToSourceMs } from '../core/timeMap';
+import {
+  selectHasOpenProject,
+  selectOpenProject,
+  selectPlaybackSettings,
+  selectTimeMap,
+} from './editorSelectors';
+import type { AppThunk, StartListening } from './types';
+
+export function togglePlayback(): AppThunk {
+  return (_, getState, { player }) =>
+    getState().editor.playback.status === 'playing'
+      ? player.pause()
+      : player.play();
+}
+
+export function pausePlayback(): AppThunk {
+  return (_, __, { player }) => player.pause();
+}
+
+export function seekToResultMs(resultMs: number): AppThunk {
+  return (_, getState, { player }) =>
+    player.seek(mapToSourceMs(selectTimeMap(getState()), resultMs));
+}
+
+/** Keeps the player's settings and lock-screen title equal to the store's. */
+export function startPlayerSync(startListening: StartListening): void {
+  startListening({
+    predicate: (_, state) =>
+      selectHasOpenProject(state) && state.editor.audio.status === 'ready',
+    effect(_, { getState, getOriginalState, extra: { player } }) {
+      const state = getState();
+      player.updateSettings(selectPlaybackSettings(state));
+      const { title } = selectOpenProject(state);
+      if (title !== selectOpenProject(getOriginalState()).title) {
+        player.setTitle(title);
+      }
+    },
+  });
+}

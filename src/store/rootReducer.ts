@@ -1,0 +1,18 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { editorSlice } from './editorSlice';
+import { editorViewSlice } from './editorViewSlice';
+import { entitlementSlice } from './entitlementSlice';
+import { noticeSlice } from './noticeSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { projectsSlice } from './projectsSlice';
+import { reduceSettingsHistory } from './settingsHistory';
+
+export const rootReducer = combineReducers({
+  editor: editorSlice.reducer,
+  editorView: editorViewSlice.reducer,
+  entitlement: entitlementSlice.reducer,
+  notice: noticeSlice.reducer,
+  preferences: preferencesSlice.reducer,
+  projects: projectsSlice.reducer,
+  settingsHistory: reduceSettingsHistory,
+});
