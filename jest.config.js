@@ -8,6 +8,9 @@ const INTERFACE_TEST_PATTERNS = [
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@dr.pogodin',
+  '@op-engineering',
+  '@sayem314',
   '@react-navigation',
   '@shopify/react-native-skia',
   '@reduxjs/toolkit',
