@@ -2,10 +2,8 @@
 
 #include <cmath>
 
-#include "stage/PffftPrefix.h"
 // react-native-audio-api links another r8brain into the app, so this one has its own namespace.
 #define r8b giusto_r8b
-#define R8B_PFFFT 1
 #define R8B_FASTTIMING 1
 #include <audioapi/dsp/r8brain/CDSPResampler.h>
 
