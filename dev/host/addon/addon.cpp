@@ -1,15 +1,9 @@
 #include <react/bridging/LongLivedObject.h>
 
 #include "JsiAddon.h"
-#if __has_include("modules/AudioTranscoderModule.cpp")
 #include "modules/AudioTranscoderModule.h"
-#endif
-#if __has_include("modules/ChromaAnalyzerModule.cpp")
 #include "modules/ChromaAnalyzerModule.h"
-#endif
-#if __has_include("modules/StretchRendererModule.cpp")
 #include "modules/StretchRendererModule.h"
-#endif
 
 namespace giusto {
 namespace {
@@ -31,18 +25,12 @@ jsi::Value getPendingJobCount(jsi::Runtime& runtime, const jsi::Value&, const js
 jsi::Object createExports(jsi::Runtime& runtime,
                           const std::shared_ptr<react::CallInvoker>& callInvoker) {
   jsi::Object exports(runtime);
-#if __has_include("modules/AudioTranscoderModule.cpp")
   exports.setProperty(runtime, "audioTranscoder",
                       createModule<AudioTranscoderModule>(runtime, callInvoker));
-#endif
-#if __has_include("modules/ChromaAnalyzerModule.cpp")
   exports.setProperty(runtime, "chromaAnalyzer",
                       createModule<ChromaAnalyzerModule>(runtime, callInvoker));
-#endif
-#if __has_include("modules/StretchRendererModule.cpp")
   exports.setProperty(runtime, "stretchRenderer",
                       createModule<StretchRendererModule>(runtime, callInvoker));
-#endif
   const auto name = jsi::PropNameID::forAscii(runtime, "getPendingJobCount");
   exports.setProperty(runtime, name,
                       jsi::Function::createFromHostFunction(runtime, name, 0, getPendingJobCount));

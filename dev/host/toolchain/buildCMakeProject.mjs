@@ -17,11 +17,7 @@ const JOB_COUNT =
  * Builds the CMake project in dev/host/`projectName` and returns its binary directory.
  * `variables` are added to CMake's cache, and can override the defaults.
  */
-export async function buildCMakeProject(
-  projectName,
-  variables = {},
-  binaryName = projectName,
-) {
+export async function buildCMakeProject(projectName, variables = {}) {
   const compilerLauncher = spawnSync('ccache', ['--version']).error
     ? ''
     : 'ccache';
@@ -37,7 +33,7 @@ export async function buildCMakeProject(
   }).map(([name, value]) => `-D${name}=${value}`);
   const sourceDirectory = path.join(PROJECT_DIRECTORY, 'dev/host', projectName);
 
-  return buildSubdirectory(binaryName, async directory => {
+  return buildSubdirectory(projectName, async directory => {
     await runCommand(
       'cmake',
       [

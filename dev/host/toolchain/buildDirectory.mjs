@@ -39,11 +39,14 @@ export async function buildSubdirectory(name, build) {
 }
 
 /** Replaces the file atomically. An unchanged file keeps its modification time. */
-export function updateFile(filePath, text) {
-  if (existsSync(filePath) && readFileSync(filePath, 'utf8') === text) {
+export function updateFile(filePath, content) {
+  if (
+    existsSync(filePath) &&
+    readFileSync(filePath).equals(Buffer.from(content))
+  ) {
     return;
   }
   const partialPath = `${filePath}.${process.pid}.partial`;
-  writeFileSync(partialPath, text);
+  writeFileSync(partialPath, content);
   renameSync(partialPath, filePath);
 }
