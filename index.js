@@ -1,9 +1,14 @@
-/**
- * @format
- */
-
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createPhoneServices } from './src/platform/createPhoneServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createPhoneServices();
+
+function PhoneApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -30,11 +30,14 @@ export type PurchaseResult =
 export interface BillingService {
   getProduct(): Promise<Product>;
   buy(productId: string): Promise<PurchaseResult>;
-  /** Null only when the store answers that there is no entitlement. */
+  /**
+   * Null only when the store answers that there is no entitlement.
+   * Rejects with `cancelled` when the user closes the store's sign-in sheet.
+   */
   restore(): Promise<Entitlement | null>;
   /**
    * Reports each answer of the store: at subscription, on return to the foreground, and when a
-   * purchase completes, expires or is refunded. Nothing is reported while the store is unreachable.
+   * purchase completes, expires or is refunded. Null is never reported while the device is offline.
    * Returns the function that removes `listener`.
    */
   onEntitlementChange(
