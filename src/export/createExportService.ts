@@ -20,6 +20,8 @@ export interface ExportService extends RenderCache {
     request: ExportRequest,
     onProgress: (progress: TimedProgress) => void,
   ): ExportJob;
+  /** Cancels the running export, if there is one. */
+  cancelExport(): void;
   /** The project's exports whose files exist, newest first. */
   listExports(projectId: string): Promise<ExportRecord[]>;
   /** The absolute path of a done record's file. */
@@ -78,5 +80,11 @@ export function createExportService(
     return doneRecords.filter((_, index) => byteCounts[index] !== null);
   }
 
-  return { ...renderCache, exportProject, listExports, getExportPath };
+  return {
+    ...renderCache,
+    exportProject,
+    cancelExport: () => runningJob?.cancel(),
+    listExports,
+    getExportPath,
+  };
 }

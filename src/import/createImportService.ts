@@ -30,6 +30,8 @@ export interface ImportRequest {
 export interface ImportService {
   /** Null when the user dismisses the picker. Rejects with `gallery_access_denied`. */
   pickMedia(location: MediaLocation): Promise<PickedMedia | null>;
+  /** Removes the copy of a pick that will not be imported. Never rejects. */
+  discardPickedMedia(): Promise<void>;
   /**
    * Reports no progress until the picked file is on the device. A job that fails or is cancelled
    * leaves no file and no row; after `file_unavailable`, the same request can be tried again.
@@ -139,5 +141,5 @@ export function createImportService(
     });
   }
 
-  return { pickMedia, importMedia };
+  return { pickMedia, discardPickedMedia: copies.removeIfUnused, importMedia };
 }

@@ -94,5 +94,7 @@ export const {
   keyEstimated,
 } = projectsSlice.actions;
 
-export const { selectIds: selectProjectIds, selectById: selectProjectEntry } =
-  adapter.getSelectors((state: RootState) => state.projects);
+export const {
+  selectAll: selectProjectEntries,
+  selectById: selectProjectEntry,
+} = adapter.getSelectors((state: RootState) => state.projects);

@@ -2,6 +2,8 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { editorSlice } from './editorSlice';
 import { editorViewSlice } from './editorViewSlice';
 import { entitlementSlice } from './entitlementSlice';
+import { exportSlice } from './exportSlice';
+import { importSlice } from './importSlice';
 import { noticeSlice } from './noticeSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { projectsSlice } from './projectsSlice';
@@ -11,6 +13,8 @@ export const rootReducer = combineReducers({
   editor: editorSlice.reducer,
   editorView: editorViewSlice.reducer,
   entitlement: entitlementSlice.reducer,
+  export: exportSlice.reducer,
+  import: importSlice.reducer,
   notice: noticeSlice.reducer,
   preferences: preferencesSlice.reducer,
   projects: projectsSlice.reducer,
