@@ -33,7 +33,7 @@ export const importSlice = createSlice({
       fileName: state.status === 'importing' ? state.fileName : '',
       errorCode: action.payload,
     }),
-    importReset: () => ({ status: 'idle' }),
+    importReset: (): ImportState => ({ status: 'idle' }),
   },
 });
 

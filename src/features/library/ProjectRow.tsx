@@ -29,7 +29,7 @@ interface ProjectRowProps {
   onReveal(row: SwipeableMethods | null): void;
 }
 
-export const ProjectRow = memo(function ProjectRow({
+function SwipeableProjectRow({
   entry: { project, settings },
   onAction,
   onReveal,
@@ -104,7 +104,9 @@ export const ProjectRow = memo(function ProjectRow({
       <View style={styles.separator} />
     </View>
   );
-});
+}
+
+export const ProjectRow = memo(SwipeableProjectRow);
 
 const useStyles = createThemedStyles(colors => ({
   foreground: { backgroundColor: colors.background },
