@@ -13,10 +13,13 @@ import type {
 import { applyGain, measurePeak } from '../media/samples';
 import type { AudioClip } from '../media/wav';
 import type { MemoryFileStorage } from '../storage/MemoryFileStorage';
-import { startJob, type Checkpoint, type JobOperation } from './startJob';
+import { createJobSignals } from '../wasm/jobSignals';
 
 /** The progress that a held job has reported. */
 export const HELD_FRACTION = 0.4;
+
+/** Reports `fraction`, waits while the job is paused, and rejects once it is cancelled. */
+export type Checkpoint = (fraction: number) => Promise<void>;
 
 /** The format-specific work. Every method rejects with an AppError for an unusable input. */
 export interface AudioCodec {
@@ -69,7 +72,8 @@ export function createStandInTranscoder(
   files: MemoryFileStorage,
   codec: AudioCodec,
 ): StandInTranscoder {
-  const nextFaults = new Map<TranscoderOperation, JobOperation<void>>();
+  const nextErrorCodes = new Map<TranscoderOperation, ErrorCode>();
+  const nextHolds = new Map<TranscoderOperation, Promise<void>>();
   const encodeRequests: EncodeRequest[] = [];
 
   function startWritingJob<Result>(
@@ -78,31 +82,47 @@ export function createStandInTranscoder(
     onProgress: ProgressListener,
     createOutput: (checkpoint: Checkpoint) => Promise<[Uint8Array, Result]>,
   ): AudioJob<Result> {
-    const fault = nextFaults.get(operation);
-    nextFaults.delete(operation);
-    let reportedFraction = -1;
-    return startJob(
-      async (checkpoint, cancellation) => {
-        try {
-          files.writeFile(outputPath, new Uint8Array());
-          await checkpoint(0);
-          await fault?.(checkpoint, cancellation);
-          const [bytes, result] = await createOutput(checkpoint);
-          await checkpoint(1);
-          files.writeFile(outputPath, bytes);
-          return result;
-        } catch (error) {
-          await files.removePath(outputPath);
-          throw error;
-        }
+    const errorCode = nextErrorCodes.get(operation);
+    const hold = nextHolds.get(operation);
+    nextErrorCodes.delete(operation);
+    nextHolds.delete(operation);
+    const signals = createJobSignals();
+    let reportedFraction = 0;
+    let endHold = () => {};
+    const cancellation = new Promise<void>(resolve => {
+      endHold = resolve;
+    });
+
+    async function checkpoint(fraction: number): Promise<void> {
+      await signals.waitForNextBlock();
+      reportedFraction = Math.max(reportedFraction, fraction);
+      onProgress(reportedFraction);
+    }
+
+    async function writeOutput(): Promise<Result> {
+      files.writeFile(outputPath, new Uint8Array());
+      await checkpoint(hold ? HELD_FRACTION : 0);
+      await Promise.race([hold, cancellation]);
+      if (errorCode) {
+        throw new AppError(errorCode, `failNextJob made ${operation} fail`);
+      }
+      const [bytes, result] = await createOutput(checkpoint);
+      await checkpoint(1);
+      files.writeFile(outputPath, bytes);
+      return result;
+    }
+
+    return {
+      result: writeOutput().catch(async error => {
+        await files.removePath(outputPath);
+        throw error;
+      }),
+      cancel() {
+        signals.cancel();
+        endHold();
       },
-      fraction => {
-        if (fraction > reportedFraction) {
-          reportedFraction = fraction;
-          onProgress(fraction);
-        }
-      },
-    );
+      setPaused: signals.setPaused,
+    };
   }
 
   return {
@@ -154,20 +174,15 @@ export function createStandInTranscoder(
     encodeRequests,
 
     failNextJob(operation, code) {
-      nextFaults.set(operation, async () => {
-        throw new AppError(code, `failNextJob made ${operation} fail`);
-      });
+      nextErrorCodes.set(operation, code);
     },
 
     holdNextJob(operation) {
       let releaseJob = () => {};
-      const release = new Promise<void>(resolve => {
+      const hold = new Promise<void>(resolve => {
         releaseJob = resolve;
       });
-      nextFaults.set(operation, async (checkpoint, cancellation) => {
-        await checkpoint(HELD_FRACTION);
-        await Promise.race([release, cancellation]);
-      });
+      nextHolds.set(operation, hold);
       return releaseJob;
     },
   };
