@@ -6,7 +6,12 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { EditorScreen } from '../screens/EditorScreen';
+import { GuideScreen } from '../screens/GuideScreen';
+import { GuidesScreen } from '../screens/GuidesScreen';
+import { LegalScreen } from '../screens/LegalScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
+import { LicensesScreen } from '../screens/LicensesScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { DARK_COLORS, LIGHT_COLORS, useIsDarkTheme } from '../theme';
 import type { RouteParameters } from './routes';
 
@@ -36,6 +41,11 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Guides" component={GuidesScreen} />
+        <Stack.Screen name="Guide" component={GuideScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

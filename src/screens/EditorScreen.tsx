@@ -4,6 +4,7 @@ import { Screen } from '../components/Screen';
 import { AudioFailure } from '../features/editor/AudioFailure';
 import { EditorTopBar } from '../features/editor/EditorTopBar';
 import { EditorWorkspace } from '../features/editor/EditorWorkspace';
+import { ExportSheet } from '../features/export/ExportSheet';
 import type { ScreenProps } from '../navigation/routes';
 import {
   selectCanExport,
@@ -52,6 +53,10 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
           ) : (
             <EditorWorkspace />
           )}
+          <ExportSheet
+            isVisible={isExportRequested}
+            onClose={() => setIsExportRequested(false)}
+          />
         </>
       )}
     </Screen>

@@ -1,9 +1,19 @@
 import { useFont, type SkFont } from '@shopify/react-native-skia';
+import serifFontAsset from '../../assets/fonts/CMUSerif-Roman.ttf';
 import monoFontAsset from '../../assets/fonts/IBMPlexMono-Regular.ttf';
 
-const AXIS_FONT_SIZE = 10;
+const CANVAS_FONTS = {
+  axis: { asset: monoFontAsset, size: 10 },
+  heading: { asset: serifFontAsset, size: 19 },
+  display: { asset: serifFontAsset, size: 46 },
+};
 
-/** The font of axis labels on a Skia canvas. Null until it has loaded. */
-export function useCanvasFont(): SkFont | null {
-  return useFont(monoFontAsset, AXIS_FONT_SIZE);
+export type CanvasFontVariant = keyof typeof CANVAS_FONTS;
+
+/** A font for text on a Skia canvas. Null until it has loaded. */
+export function useCanvasFont(
+  variant: CanvasFontVariant = 'axis',
+): SkFont | null {
+  const { asset, size } = CANVAS_FONTS[variant];
+  return useFont(asset, size);
 }
