@@ -1,7 +1,7 @@
-import { transformAsync } from '@babel/core';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { defineConfig, type Plugin } from 'vite';
+import { createWorkletsPlugin } from './dev/preview/workletsPlugin.mts';
 import { buildStage } from './dev/wasm/buildStage.mjs';
 
 const port = Number(process.env.PREVIEW_PORT ?? 5173);
@@ -13,38 +13,9 @@ const extensions = [...EXTENSIONS.map(name => `.web${name}`), ...EXTENSIONS];
 const alias = [{ find: /^react-native$/, replacement: 'react-native-web' }];
 const define = { global: 'globalThis', __DEV__: 'true' };
 
-const WORKLET_SOURCE_PATTERN =
-  /worklet|reanimated|gesture-handler|useAnimated|useDerivedValue/;
 const WORKLET_LIBRARY_PATTERN =
   /node_modules\/(react-native-(reanimated|worklets|gesture-handler|actions-sheet|keyboard-controller)|@shopify\/react-native-skia)\/.*\.[jt]sx?$/;
 const APP_SOURCE_PATTERN = /^(?!.*node_modules).*\/src\/.*\.tsx?$/;
-
-/** Runs the Babel plugin that babel.config.js runs for the phone. */
-function createWorkletsPlugin(pathPattern: RegExp): Plugin {
-  return {
-    name: 'worklets',
-    enforce: 'pre',
-    transform: {
-      filter: { id: pathPattern, code: WORKLET_SOURCE_PATTERN },
-      async handler(source, filename) {
-        const result = await transformAsync(source, {
-          filename,
-          configFile: false,
-          sourceMaps: true,
-          parserOpts: {
-            plugins: filename.endsWith('.ts')
-              ? ['typescript']
-              : ['typescript', 'jsx'],
-          },
-          plugins: [
-            ['react-native-worklets/plugin', { disableSourceMaps: true }],
-          ],
-        });
-        return { code: result?.code ?? source, map: result?.map };
-      },
-    },
-  };
-}
 
 /** Skia requires this file only for Metro's numeric asset ids. Here an asset is a URL. */
 const assetRegistryPlugin: Plugin = {
