@@ -52,7 +52,8 @@ export function useRulerDrag({
   }
 
   const gesture = usePanGesture({
-    ...HORIZONTAL_DRAG_OFFSETS,
+    activeOffsetX: HORIZONTAL_DRAG_OFFSETS.activeOffsetX,
+    failOffsetY: HORIZONTAL_DRAG_OFFSETS.failOffsetY,
     testID,
     onActivate: () => {
       isDragging.value = true;

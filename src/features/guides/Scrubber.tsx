@@ -57,7 +57,8 @@ export function Scrubber({
 
   const gesture = useCompetingGestures(
     usePanGesture({
-      ...HORIZONTAL_DRAG_OFFSETS,
+      activeOffsetX: HORIZONTAL_DRAG_OFFSETS.activeOffsetX,
+      failOffsetY: HORIZONTAL_DRAG_OFFSETS.failOffsetY,
       testID: 'scrubber-drag',
       onActivate: () => scheduleOnRN(onDragStart),
       onUpdate: seekToTouch,

@@ -87,7 +87,8 @@ export function LoopHandle({
   );
 
   const drag = usePanGesture({
-    ...HORIZONTAL_DRAG_OFFSETS,
+    activeOffsetX: HORIZONTAL_DRAG_OFFSETS.activeOffsetX,
+    failOffsetY: HORIZONTAL_DRAG_OFFSETS.failOffsetY,
     testID: `loop-${edge}-drag`,
     maxPointers: 1,
     onBegin: () => {

@@ -46,7 +46,8 @@ export function useSeekGesture(
   });
 
   const drag = usePanGesture({
-    ...HORIZONTAL_DRAG_OFFSETS,
+    activeOffsetX: HORIZONTAL_DRAG_OFFSETS.activeOffsetX,
+    failOffsetY: HORIZONTAL_DRAG_OFFSETS.failOffsetY,
     testID: 'waveform-drag',
     maxPointers: 1,
     onBegin: event => {
