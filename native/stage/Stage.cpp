@@ -84,7 +84,7 @@ void Stage::readResult(std::span<float> samples) {
       std::min(remainingFrameCount_, static_cast<int64_t>(samples.size()) / channelCount);
   const auto sampleCount = static_cast<size_t>(frameCount * channelCount);
   output_->readSamples(samples.first(sampleCount));
-  std::ranges::fill(samples.subspan(sampleCount), 0.0f);
+  std::fill_n(samples.data() + sampleCount, samples.size() - sampleCount, 0.0f);
   remainingFrameCount_ -= frameCount;
 }
 
