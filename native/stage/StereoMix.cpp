@@ -20,11 +20,11 @@ constexpr StereoGain kSurroundLeft{kMinus3Db, 0};
 constexpr StereoGain kSurroundRight{0, kMinus3Db};
 constexpr StereoGain kBackCenter{0.5f, 0.5f};
 
-// Mono, stereo, 2.1, 4.0, 5.0, 5.1, 6.1 and 7.1.
+// Mono, stereo, 3.0, 4.0, 5.0, 5.1, 6.1 and 7.1.
 constexpr StereoGain kLayouts[kMaximumChannelCount][kMaximumChannelCount] = {
     {{1, 1}},
     {kLeft, kRight},
-    {kLeft, kRight, kLowFrequency},
+    {kLeft, kRight, kCenter},
     {kLeft, kRight, kCenter, kBackCenter},
     {kLeft, kRight, kCenter, kSurroundLeft, kSurroundRight},
     {kLeft, kRight, kCenter, kLowFrequency, kSurroundLeft, kSurroundRight},

@@ -48,8 +48,9 @@ std::vector<int> createChannelMap(const AVChannelLayout& sourceLayout) {
     channelMap.push_back(av_channel_layout_index_from_channel(&sourceLayout, position));
   }
   for (int sourceIndex = 0; sourceIndex < layout.nb_channels; ++sourceIndex) {
-    if (std::ranges::find(channelMap, sourceIndex) != channelMap.end()) continue;
-    *std::ranges::find_if(channelMap, [](int index) { return index < 0; }) = sourceIndex;
+    if (std::find(channelMap.begin(), channelMap.end(), sourceIndex) != channelMap.end()) continue;
+    *std::find_if(channelMap.begin(), channelMap.end(), [](int index) { return index < 0; }) =
+        sourceIndex;
   }
   return channelMap;
 }

@@ -11,7 +11,7 @@ const FRAME_EPSILON = 1e-4;
 /** A headerless file of interleaved 32-bit float samples at SAMPLE_RATE_HZ. */
 export interface PcmFile {
   path: string;
-  /** 1 to 8, in FFmpeg's default channel layout for that count. */
+  /** 1 to 8, in FFmpeg's order for mono, stereo, 3.0, 4.0, 5.0, 5.1, 6.1 and 7.1. */
   channels: number;
   frameCount: number;
 }

@@ -66,13 +66,15 @@ int64_t ChunkFile::findNextChunkOffset(ByteRange body) const {
 }
 
 bool ChunkFile::isCompleteChunk(int64_t headerOffset) const {
-  return std::ranges::all_of(readHeaderBytes(file_, headerOffset, kIdByteCount), isPrintable) &&
+  const std::string id = readHeaderBytes(file_, headerOffset, kIdByteCount);
+  return std::all_of(id.begin(), id.end(), isPrintable) &&
          readChunkBody(headerOffset).end <= file_.getByteCount();
 }
 
 bool ChunkFile::isTag(int64_t offset) const {
   const std::string id = readHeaderBytes(file_, offset, kIdByteCount);
-  return std::ranges::any_of(kTagPrefixes, [&](auto prefix) { return id.starts_with(prefix); });
+  return std::any_of(kTagPrefixes.begin(), kTagPrefixes.end(),
+                     [&](auto prefix) { return id.starts_with(prefix); });
 }
 
 }  // namespace giusto

@@ -1,8 +1,10 @@
 #include "transcoder/container/Demuxer.h"
 
 #include <cstdio>
+#include <string_view>
 
 #include "common/JobError.h"
+#include "transcoder/container/HeaderBytes.h"
 
 namespace giusto {
 namespace {
@@ -22,6 +24,15 @@ int64_t seekStream(void* opaque, int64_t position, int whence) {
 }
 
 }  // namespace
+
+PacketTrim getPacketTrim(const AVPacket& packet) {
+  size_t byteCount = 0;
+  const uint8_t* data = av_packet_get_side_data(&packet, AV_PKT_DATA_SKIP_SAMPLES, &byteCount);
+  if (data == nullptr) return {};
+  const std::string_view bytes(reinterpret_cast<const char*>(data), byteCount);
+  return {static_cast<int64_t>(parseUnsigned(bytes, 0, 4, false)),
+          static_cast<int64_t>(parseUnsigned(bytes, 4, 4, false))};
+}
 
 Demuxer::Demuxer(const InputFile& file, const DemuxedTrack& track, JobControl& control)
     : reader_(file, track.ranges, control), control_(control), streamIndex_(track.streamIndex) {

@@ -7,6 +7,15 @@
 
 namespace giusto {
 
+// Decoded frames that an edit list or a gapless header hides. The leading ones are counted from the
+// start of the packet that declares them, and can extend into later packets.
+struct PacketTrim {
+  int64_t leadingFrameCount = 0;
+  int64_t trailingFrameCount = 0;
+};
+
+PacketTrim getPacketTrim(const AVPacket& packet);
+
 // Reads the packets of one stream with FFmpeg. The other streams' data is never read.
 class Demuxer {
  public:

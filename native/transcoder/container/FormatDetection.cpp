@@ -37,7 +37,7 @@ int64_t skipZeroBytes(const InputFile& file, int64_t offset) {
 
 bool hasSignature(const InputFile& file, int64_t offset,
                   std::initializer_list<std::string_view> signatures) {
-  return std::ranges::count(signatures, readHeaderBytes(file, offset, 4)) > 0;
+  return std::count(signatures.begin(), signatures.end(), readHeaderBytes(file, offset, 4)) > 0;
 }
 
 }  // namespace

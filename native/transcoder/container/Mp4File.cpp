@@ -22,7 +22,7 @@ std::vector<DemuxedTrack> listAudioTracks(const InputFile& file, ByteRange range
   DemuxedTrack track{.demuxerName = "mov", .ranges = {range}};
   const Demuxer demuxer(file, track, control);
   const std::span<AVStream* const> streams = demuxer.getStreams();
-  track.hasVideo = std::ranges::any_of(streams, isMovingPicture);
+  track.hasVideo = std::any_of(streams.begin(), streams.end(), isMovingPicture);
 
   std::vector<DemuxedTrack> tracks;
   for (const AVStream* stream : streams) {

@@ -46,7 +46,8 @@ bool containsProtectedEntry(const InputFile& file, ByteRange range,
     Box box = readBox(file, range);
     range.begin = box.body.end;
     if (parentTypes.empty()) {
-      if (std::ranges::count(kProtectedEntryTypes, box.type) > 0) return true;
+      if (std::count(kProtectedEntryTypes.begin(), kProtectedEntryTypes.end(), box.type) > 0)
+        return true;
     } else if (box.type == parentTypes.front()) {
       if (box.type == "stsd") box.body.begin += kSampleDescriptionPrefixByteCount;
       if (containsProtectedEntry(file, box.body, parentTypes.subspan(1))) return true;

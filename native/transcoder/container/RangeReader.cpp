@@ -48,7 +48,7 @@ void RangeReader::rethrowFailure() const {
 }
 
 size_t RangeReader::readFromCurrentRange(void* destination, size_t byteCount) {
-  const auto streamEnd = std::ranges::upper_bound(streamEnds_, position_);
+  const auto streamEnd = std::upper_bound(streamEnds_.begin(), streamEnds_.end(), position_);
   const int64_t remainingByteCount = *streamEnd - position_;
   const int64_t fileOffset = ranges_[streamEnd - streamEnds_.begin()].end - remainingByteCount;
   const size_t readByteCount =

@@ -3,19 +3,7 @@
 #include "common/JobError.h"
 #include "transcoder/AudioFormat.h"
 #include "transcoder/container/RangeReader.h"
-
-// A private copy of miniaudio's decoders: react-native-audio-api exports the same symbols.
-#define MA_API static
-#define MA_NO_DEVICE_IO
-#define MA_NO_ENCODING
-#define MA_NO_ENGINE
-#define MA_NO_GENERATION
-#define MA_NO_MP3
-#define MA_NO_NODE_GRAPH
-#define MA_NO_RESOURCE_MANAGER
-#define MA_NO_THREADING
-#define MINIAUDIO_IMPLEMENTATION
-#include <audioapi/libs/miniaudio/miniaudio.h>
+#include "transcoder/decoding/Miniaudio.h"
 
 namespace giusto {
 namespace {

@@ -3,31 +3,15 @@
 #include <utility>
 
 #include "transcoder/AudioFormat.h"
+#include "transcoder/decoding/Mp3Decoder.h"
 #include "transcoder/decoding/PcmSamples.h"
 
 namespace giusto {
 namespace {
 
-// The phone's FFmpeg has exactly these decoders. Its `mp3` decodes layer II as well.
-const AVCodec* findDecoder(AVCodecID codecId) {
-  switch (codecId) {
-    case AV_CODEC_ID_AAC:
-      return avcodec_find_decoder_by_name("aac");
-    case AV_CODEC_ID_ALAC:
-      return avcodec_find_decoder_by_name("alac");
-    case AV_CODEC_ID_FLAC:
-      return avcodec_find_decoder_by_name("flac");
-    case AV_CODEC_ID_MP2:
-    case AV_CODEC_ID_MP3:
-      return avcodec_find_decoder_by_name("mp3");
-    default:
-      return nullptr;
-  }
-}
-
-class CompressedPacketDecoder : public PacketDecoder {
+class FfmpegPacketDecoder : public PacketDecoder {
  public:
-  explicit CompressedPacketDecoder(CodecContextPtr context) : context_(std::move(context)) {}
+  explicit FfmpegPacketDecoder(CodecContextPtr context) : context_(std::move(context)) {}
 
   void sendPacket(const AVPacket& packet) override {
     const bool isCutShort = (packet.flags & AV_PKT_FLAG_CORRUPT) != 0;
@@ -65,22 +49,37 @@ class PcmPacketDecoder : public PacketDecoder {
   BlockPtr block_;
 };
 
+std::unique_ptr<PacketDecoder> createFfmpegDecoder(const AVCodecParameters& parameters) {
+  const AVCodec* codec = avcodec_find_decoder(parameters.codec_id);
+  CodecContextPtr context(checkAllocation(avcodec_alloc_context3(codec)));
+  setOptions(context.get(), {{"codec_whitelist", "aac,alac,flac"}});
+  if (avcodec_parameters_to_context(context.get(), &parameters) < 0) return nullptr;
+  if (avcodec_open2(context.get(), codec, nullptr) < 0) return nullptr;
+  return std::make_unique<FfmpegPacketDecoder>(std::move(context));
+}
+
+std::unique_ptr<PacketDecoder> createPcmDecoder(const AVCodecParameters& parameters) {
+  const auto encoding = findPcmEncoding(parameters.codec_id);
+  if (!encoding || !isSupportedFormat(parameters.ch_layout.nb_channels, parameters.sample_rate)) {
+    return nullptr;
+  }
+  return std::make_unique<PcmPacketDecoder>(parameters, *encoding);
+}
+
 }  // namespace
 
 std::unique_ptr<PacketDecoder> createPacketDecoder(const AVCodecParameters& parameters) {
-  if (const auto encoding = findPcmEncoding(parameters.codec_id)) {
-    if (!isSupportedFormat(parameters.ch_layout.nb_channels, parameters.sample_rate))
-      return nullptr;
-    return std::make_unique<PcmPacketDecoder>(parameters, *encoding);
+  switch (parameters.codec_id) {
+    case AV_CODEC_ID_AAC:
+    case AV_CODEC_ID_ALAC:
+    case AV_CODEC_ID_FLAC:
+      return createFfmpegDecoder(parameters);
+    case AV_CODEC_ID_MP2:
+    case AV_CODEC_ID_MP3:
+      return createMp3Decoder();
+    default:
+      return createPcmDecoder(parameters);
   }
-
-  const AVCodec* codec = findDecoder(parameters.codec_id);
-  if (codec == nullptr) return nullptr;
-  CodecContextPtr context(checkAllocation(avcodec_alloc_context3(codec)));
-  if (avcodec_parameters_to_context(context.get(), &parameters) < 0) return nullptr;
-  context->codec_id = codec->id;
-  if (avcodec_open2(context.get(), codec, nullptr) < 0) return nullptr;
-  return std::make_unique<CompressedPacketDecoder>(std::move(context));
 }
 
 }  // namespace giusto

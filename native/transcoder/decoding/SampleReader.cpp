@@ -50,7 +50,8 @@ void SampleReader::createResampler() {
       error_code::kUnexpectedError, "swr_alloc_set_opts2");
   resampler_.reset(context);
   // A channel map turns off swresample's single-pass conversion, so an identity map is not set.
-  if (!std::ranges::is_sorted(channelMap)) swr_set_channel_mapping(context, channelMap.data());
+  if (!std::is_sorted(channelMap.begin(), channelMap.end()))
+    swr_set_channel_mapping(context, channelMap.data());
   checkResult(swr_init(context), error_code::kUnsupportedFormat, "swr_init");
 }
 

@@ -2,9 +2,7 @@
 
 #include <cstdint>
 #include <string>
-#include <string_view>
 
-#include "transcoder/container/HeaderBytes.h"
 #include "transcoder/decoding/DemuxedSource.h"
 #include "transcoder/decoding/PcmSamples.h"
 #include "transcoder/decoding/SampleReader.h"
@@ -44,15 +42,6 @@ void writeFloatWave(SampleReader reader, OutputFile& output, JobControl& control
   }
 }
 
-// The frames before the start of the edit list, which the demuxer declares on the first packet.
-int64_t getSkippedFrameCount(const AVPacket& firstPacket) {
-  size_t byteCount = 0;
-  const uint8_t* data = av_packet_get_side_data(&firstPacket, AV_PKT_DATA_SKIP_SAMPLES, &byteCount);
-  if (data == nullptr) return 0;
-  const std::string_view bytes(reinterpret_cast<const char*>(data), byteCount);
-  return static_cast<int64_t>(parseUnsigned(bytes, 0, 4, false));
-}
-
 CodecParametersPtr createOutputParameters(const AVStream& stream, const AVFrame& firstBlock) {
   CodecParametersPtr parameters = copyCodecParameters(*stream.codecpar);
   parameters->sample_rate = firstBlock.sample_rate;
@@ -65,7 +54,7 @@ void remuxPackets(Demuxer& demuxer, const AVFrame& firstBlock, OutputFile& outpu
                   JobControl& control) {
   PacketPtr packet = demuxer.readPacket();
   Mp4Writer writer(output, *createOutputParameters(demuxer.getSelectedStream(), firstBlock),
-                   getSkippedFrameCount(*packet), std::nullopt);
+                   getPacketTrim(*packet).leadingFrameCount, std::nullopt);
   bool hasEditStarted = false;
   for (; packet; packet = demuxer.readPacket()) {
     const bool isOutsideEdit = (packet->flags & AV_PKT_FLAG_DISCARD) != 0;
