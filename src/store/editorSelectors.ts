@@ -9,9 +9,11 @@ import {
 import { getLoopRegion, mapRegionToSource } from '../core/loop';
 import type { MusicalKey } from '../core/musicalKey';
 import type { PlaybackSettings } from '../core/playhead';
-import type { Project } from '../core/project';
+import { getExactDurationMs, type Project } from '../core/project';
+import { createCurvedTimeMap } from '../core/timeMap';
 import { selectIsPro } from './entitlementSlice';
 import { selectProjectEntry } from './projectsSlice';
+import { selectDraftPoints, selectIsDraftOpen } from './speedMapDraft';
 import type { RootState } from './types';
 
 export function selectHasOpenProject(state: RootState): boolean {
@@ -57,9 +59,19 @@ export function selectOriginalKey(state: RootState): MusicalKey | null {
   );
 }
 
+/** Follows the draft while the Speed Map screen is open, and so do the preview, playhead and loop. */
 export const selectTimeMap = createSelector(
-  [selectOpenProject, selectSettings, selectIsPro],
-  createTimeMap,
+  [
+    selectOpenProject,
+    selectSettings,
+    selectIsPro,
+    (state: RootState) =>
+      selectIsDraftOpen(state) ? selectDraftPoints(state) : null,
+  ],
+  (project, settings, isPro, draftPoints) =>
+    draftPoints
+      ? createCurvedTimeMap(draftPoints, getExactDurationMs(project))
+      : createTimeMap(project, settings, isPro),
 );
 
 /** Result time. Null while the loop is off. */

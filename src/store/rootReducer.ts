@@ -8,6 +8,7 @@ import { noticeSlice } from './noticeSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { projectsSlice } from './projectsSlice';
 import { reduceSettingsHistory } from './settingsHistory';
+import { reduceSpeedMapDraft } from './speedMapDraft';
 
 export const rootReducer = combineReducers({
   editor: editorSlice.reducer,
@@ -19,4 +20,5 @@ export const rootReducer = combineReducers({
   preferences: preferencesSlice.reducer,
   projects: projectsSlice.reducer,
   settingsHistory: reduceSettingsHistory,
+  speedMapDraft: reduceSpeedMapDraft,
 });
