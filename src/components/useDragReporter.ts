@@ -1,5 +1,4 @@
-import { useCallback, useRef } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createEditGroup, type EditGroup } from './editGroup';
 import { useLatestRef } from './useLatestRef';
@@ -20,34 +19,65 @@ export interface DragReporter<Value> {
   reportEnd(value: Value): void;
 }
 
+/** A value that arrives within the interval is delivered at its end, so a resting finger is reported too. */
+function createDragThrottle<Value>(
+  onChange: (value: Value, group: EditGroup) => void,
+) {
+  let group = createEditGroup();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let pendingMove: { value: Value } | null = null;
+
+  function cancelTimer() {
+    clearTimeout(timer);
+    timer = undefined;
+    pendingMove = null;
+  }
+
+  function deliverPendingMove() {
+    const move = pendingMove;
+    cancelTimer();
+    if (move) {
+      timer = setTimeout(deliverPendingMove, REPORT_INTERVAL_MS);
+      onChange(move.value, group);
+    }
+  }
+
+  function receiveMove(value: Value) {
+    pendingMove = { value };
+    if (timer === undefined) {
+      deliverPendingMove();
+    }
+  }
+
+  function receiveEnd(value: Value) {
+    cancelTimer();
+    onChange(value, group);
+    group = createEditGroup();
+  }
+
+  return { receiveMove, receiveEnd, cancelTimer };
+}
+
 /** Passes a UI-thread drag to `onChange` at a limited rate, with one group for the whole drag. */
 export function useDragReporter<Value>(
   onChange: (value: Value, group: EditGroup) => void,
 ): DragReporter<Value> {
   const onChangeRef = useLatestRef(onChange);
-  const groupRef = useRef<EditGroup | null>(null);
-  const lastReportTimeMs = useSharedValue(0);
-
-  const deliverValue = useCallback(
-    (value: Value, isFinal: boolean) => {
-      const group = groupRef.current ?? createEditGroup();
-      groupRef.current = isFinal ? null : group;
-      onChangeRef.current(value, group);
-    },
-    [onChangeRef],
+  const [{ receiveMove, receiveEnd, cancelTimer }] = useState(() =>
+    createDragThrottle<Value>((value, group) =>
+      onChangeRef.current(value, group),
+    ),
   );
+  useEffect(() => cancelTimer, [cancelTimer]);
 
   function reportMove(value: Value) {
     'worklet';
-    if (Date.now() - lastReportTimeMs.value >= REPORT_INTERVAL_MS) {
-      lastReportTimeMs.value = Date.now();
-      scheduleOnRN(deliverValue, value, false);
-    }
+    scheduleOnRN(receiveMove, value);
   }
 
   function reportEnd(value: Value) {
     'worklet';
-    scheduleOnRN(deliverValue, value, true);
+    scheduleOnRN(receiveEnd, value);
   }
 
   return { reportMove, reportEnd };
