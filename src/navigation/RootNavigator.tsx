@@ -11,7 +11,9 @@ import { GuidesScreen } from '../screens/GuidesScreen';
 import { LegalScreen } from '../screens/LegalScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { LicensesScreen } from '../screens/LicensesScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { SpeedMapScreen } from '../screens/SpeedMapScreen';
 import { DARK_COLORS, LIGHT_COLORS, useIsDarkTheme } from '../theme';
 import type { RouteParameters } from './routes';
 
@@ -25,6 +27,9 @@ const DARK_THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: DARK_COLORS.background },
 };
+
+/** The first point lies near the left edge, where iOS starts its back swipe. */
+const SPEED_MAP_OPTIONS = { gestureEnabled: false };
 
 export function RootNavigator() {
   const theme = useIsDarkTheme() ? DARK_THEME : LIGHT_THEME;
@@ -41,6 +46,12 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen
+          name="SpeedMap"
+          component={SpeedMapScreen}
+          options={SPEED_MAP_OPTIONS}
+        />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Guides" component={GuidesScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

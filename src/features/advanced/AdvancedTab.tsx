@@ -6,6 +6,8 @@ import { settingsEdited } from '../../store/editorActions';
 import { selectSettings } from '../../store/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme';
+import { GuideLink } from '../editor/GuideLink';
+import { SpeedMapEntry } from '../speedMap/SpeedMapEntry';
 
 export function AdvancedTab() {
   const dispatch = useAppDispatch();
@@ -27,6 +29,8 @@ export function AdvancedTab() {
           <AppText variant="heading">Peak −1 dBFS</AppText>
         </FormRow>
       </FormSection>
+      <SpeedMapEntry />
+      <GuideLink guideId="speedMap" text="How Speed Map works" />
     </View>
   );
 }

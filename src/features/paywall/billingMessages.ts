@@ -1,10 +1,16 @@
-import type { RestoreOutcome } from '../../store/billingThunks';
+import type {
+  ProductResult,
+  PurchaseOutcome,
+  RestoreOutcome,
+} from '../../store/billingThunks';
 
 export interface BillingMessage {
   text: string;
   isError: boolean;
 }
 
+export type ProductStatus = 'loading' | ProductResult['status'];
+export type PurchaseStatus = 'idle' | 'buying' | PurchaseOutcome;
 export type RestoreStatus = 'idle' | 'restoring' | RestoreOutcome;
 
 const OFFLINE_MESSAGE = { text: 'Needs a connection.', isError: true };
@@ -25,3 +31,25 @@ export const RESTORE_MESSAGES: Record<RestoreStatus, BillingMessage | null> = {
   offline: OFFLINE_MESSAGE,
   error: STORE_ERROR_MESSAGE,
 };
+
+export const PRODUCT_MESSAGES: Record<ProductStatus, BillingMessage | null> = {
+  loading: null,
+  ready: null,
+  cancelled: STORE_ERROR_MESSAGE,
+  offline: OFFLINE_MESSAGE,
+  error: STORE_ERROR_MESSAGE,
+};
+
+export const PURCHASE_MESSAGES: Record<PurchaseStatus, BillingMessage | null> =
+  {
+    idle: null,
+    buying: null,
+    success: null,
+    cancelled: null,
+    pending: {
+      text: 'The store is confirming your purchase. Pro unlocks by itself, even if you close this page.',
+      isError: false,
+    },
+    offline: OFFLINE_MESSAGE,
+    error: { text: 'The purchase did not go through.', isError: true },
+  };
