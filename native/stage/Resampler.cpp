@@ -16,6 +16,9 @@ constexpr double kTransitionBandPercent = 6;
 constexpr double kStopBandAttenuationDb = 96;
 // Exceeds half the length of the low-pass filter at every ratio from 0.5 to 2.
 constexpr int kPreRollFrameCount = 512;
+// r8brain casts each rate divided by their common divisor to int, which is undefined unless both
+// are integers in range. At this scale, rounding the ratio moves 40 minutes by under 0.02 ms.
+constexpr double kOutputRate = 1 << 27;
 
 class Resampler final : public FrameReader {
  public:
@@ -27,7 +30,8 @@ class Resampler final : public FrameReader {
         channelBlock_(kInputBlockFrameCount) {
     for (int channel = 0; channel < channelCount; ++channel) {
       resamplers_.push_back(std::make_unique<r8b::CDSPResampler>(
-          ratio, 1.0, kInputBlockFrameCount, kTransitionBandPercent, kStopBandAttenuationDb));
+          std::round(ratio * kOutputRate), kOutputRate, kInputBlockFrameCount,
+          kTransitionBandPercent, kStopBandAttenuationDb));
     }
   }
 

@@ -16,7 +16,10 @@ constexpr long kRandomSeed = 1;
 // The fundamental that the formant envelope assumes. Signalsmith's own estimate is less accurate
 // on high voices.
 constexpr float kFormantBaseHz = 200;
-// Output is complete once every analysis window that overlaps it has been added.
+// The lowest speed given to the phase prediction; it does not affect timing. At exactly 0.5, the
+// sidebands of a chord are up to 10 dB higher.
+constexpr double kMinimumPredictionSpeed = 0.505;
+// Four windows overlap each output frame, so the first three hops of presetDefault are incomplete.
 constexpr int kPreRollFrameCount = 3 * 1323;
 
 // Presents interleaved samples as the `buffer[channel][frame]` that Signalsmith indexes.
@@ -42,43 +45,50 @@ class Stretcher final : public FrameReader {
     stretch_.presetDefault(channelCount, kSampleRateHz);
     stretch_.setFormantFactor(static_cast<float>(pass.formantFactor));
     stretch_.setFormantBase(kFormantBaseHz / kSampleRateHz);
-
-    const int hopFrameCount = stretch_.intervalSamples();
-    const int64_t inputEnd = getInputEnd(outputPosition_);
-    const double speed =
-        static_cast<double>(getInputEnd(outputPosition_ + hopFrameCount) - inputEnd) /
-        hopFrameCount;
-    inputPosition_ = inputEnd - stretch_.seekLength();
+    inputPosition_ = getInputEnd() - stretch_.seekLength();
     input_ = openInput(inputPosition_);
-    const int frameCount = readInputUntil(inputEnd);
-    stretch_.seek(InterleavedView{inputBlock_.data(), channelCount}, frameCount, speed);
   }
 
  private:
-  // One block is one analysis hop, so that each window is centred exactly where the tables say.
+  // One block is one hop. Seeking before each gives Signalsmith the exact speed; left to infer it
+  // from whole frames, Signalsmith is up to 1.3 cents out of tune close to 100%.
   void produceBlock(std::vector<float>& block) override {
+    advanceHistory(getInputEnd());
+    const InterleavedView history{history_.data(), getChannelCount()};
+    stretch_.seek(history, stretch_.seekLength(), std::max(getSpeed(), kMinimumPredictionSpeed));
+
     const int hopFrameCount = stretch_.intervalSamples();
-    outputPosition_ += hopFrameCount;
-    const int inputFrameCount = readInputUntil(getInputEnd(outputPosition_));
     block.resize(countSamples(hopFrameCount));
-    stretch_.process(InterleavedView{inputBlock_.data(), getChannelCount()}, inputFrameCount,
-                     InterleavedView{block.data(), getChannelCount()}, hopFrameCount);
+    stretch_.process(history, 0, InterleavedView{block.data(), getChannelCount()}, hopFrameCount);
+    outputPosition_ += hopFrameCount;
   }
 
-  // Returns the count of frames read into `inputBlock_`.
-  int readInputUntil(int64_t inputEnd) {
-    const int frameCount = static_cast<int>(inputEnd - inputPosition_);
-    inputBlock_.resize(countSamples(frameCount));
-    input_->readSamples(inputBlock_);
+  // Leaves the seekLength() frames before `inputEnd` in `history_`.
+  void advanceHistory(int64_t inputEnd) {
+    const size_t newSampleCount = countSamples(inputEnd - inputPosition_);
+    history_.resize(history_.size() + newSampleCount);
+    input_->readSamples(std::span(history_).last(newSampleCount));
     inputPosition_ = inputEnd;
-    return frameCount;
+    history_.erase(history_.begin(), history_.end() - stretch_.seekLength() * getChannelCount());
   }
 
-  // The input that Signalsmith must have received before it produces `outputFrame`. It derives
-  // from the absolute position, so rounding does not accumulate.
-  int64_t getInputEnd(int64_t outputFrame) const {
-    const auto windowCenter = static_cast<double>(outputFrame + stretch_.outputLatency());
-    return std::llround(interpolateInputFrame(windowCenter)) + stretch_.inputLatency();
+  // The output frame at the centre of the next window.
+  double getWindowCenter() const {
+    return static_cast<double>(outputPosition_ + stretch_.outputLatency());
+  }
+
+  // The input frame that ends the next window. It derives from the absolute position, so rounding
+  // does not accumulate.
+  int64_t getInputEnd() const {
+    return std::llround(interpolateInputFrame(getWindowCenter())) + stretch_.inputLatency();
+  }
+
+  // The mean speed over the hop around the next window's centre.
+  double getSpeed() const {
+    const double hopFrameCount = stretch_.intervalSamples();
+    const double hopStart = getWindowCenter() - hopFrameCount / 2;
+    return (interpolateInputFrame(hopStart + hopFrameCount) - interpolateInputFrame(hopStart)) /
+           hopFrameCount;
   }
 
   // Extrapolates the first and last spans beyond the tables.
@@ -96,7 +106,7 @@ class Stretcher final : public FrameReader {
   // The engine is named because the default one differs between standard libraries.
   signalsmith::stretch::SignalsmithStretch<float, std::minstd_rand> stretch_{kRandomSeed};
   std::unique_ptr<FrameReader> input_;
-  std::vector<float> inputBlock_;
+  std::vector<float> history_;
   int64_t inputPosition_ = 0;
   int64_t outputPosition_;
 };
