@@ -5,13 +5,17 @@ import {
   selectSettings,
 } from './editorSelectors';
 import { noticeRaised } from './noticeSlice';
-import { selectProjectEntry, settingsSaved } from './projectsSlice';
+import {
+  selectProjectEntry,
+  settingsSaved,
+  settingsSaveFailed,
+} from './projectsSlice';
 import type { AppThunk, StartListening } from './types';
 
 /** A drag or a held stepper is written once it has rested this long. */
 const GROUPED_EDIT_DELAY_MS = 250;
 
-/** Writes the open project's settings if they differ from the saved ones. */
+/** Writes the open project's settings if they differ from the saved ones, or if the last write failed. */
 export function saveOpenSettings(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { projects }) => {
     const state = getState();
@@ -20,14 +24,20 @@ export function saveOpenSettings(): AppThunk<Promise<void>> {
     }
     const projectId = selectOpenProject(state).id;
     const settings = selectSettings(state);
-    if (settings === selectProjectEntry(state, projectId).settings) {
+    if (
+      settings === selectProjectEntry(state, projectId).settings &&
+      !state.projects.isUnsavedById[projectId]
+    ) {
       return;
     }
     // Updating the store first keeps the edit for this run even when the write fails.
     dispatch(settingsSaved({ projectId, settings, updatedAt: Date.now() }));
-    await projects
-      .saveSettings(projectId, settings)
-      .catch(() => dispatch(noticeRaised('save_failed')));
+    try {
+      await projects.saveSettings(projectId, settings);
+    } catch {
+      dispatch(settingsSaveFailed(projectId));
+      dispatch(noticeRaised('save_failed'));
+    }
   };
 }
 

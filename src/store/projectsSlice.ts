@@ -23,6 +23,8 @@ export const projectsSlice = createSlice({
   name: 'projects',
   initialState: adapter.getInitialState({
     load: { status: 'loading' } as LibraryLoad,
+    /** Projects whose settings here are newer than the database's, because a write failed. */
+    isUnsavedById: {} as Record<string, boolean>,
   }),
   reducers: {
     libraryLoading(state) {
@@ -70,6 +72,10 @@ export const projectsSlice = createSlice({
           settings,
         });
       }
+      delete state.isUnsavedById[projectId];
+    },
+    settingsSaveFailed(state, action: PayloadAction<string>) {
+      state.isUnsavedById[action.payload] = true;
     },
     keyEstimated(
       state,
@@ -91,6 +97,7 @@ export const {
   projectRemoved,
   projectRenamed,
   settingsSaved,
+  settingsSaveFailed,
   keyEstimated,
 } = projectsSlice.actions;
 
