@@ -42,6 +42,11 @@ body,
 #root {
   display: flex;
 }
+#root:empty::before {
+  content: 'Starting…';
+  margin: auto;
+}
+#root:empty::before,
 .label {
   font: 11px/16px IBMPlexMono-Regular;
   letter-spacing: 1.4px;
