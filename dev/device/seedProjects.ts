@@ -22,7 +22,7 @@ export async function seedProjects(
   for (const { file, settings, keyEstimate } of [...seeds].reverse()) {
     device.mediaPicker.queueFile(file);
     const media = (await importer.pickMedia('files'))!;
-    const request = { media, location: 'files', normalize: false } as const;
+    const request = { media, normalize: false };
     const entry = await importer.importMedia(request, () => {}).result;
     const projectId = entry.project.id;
     await projects.saveSettings(projectId, { ...entry.settings, ...settings });
