@@ -41,8 +41,7 @@ export function createHostServices(rootDirectory: string) {
       byteCount: statSync(inputPath).size,
       getLocalPath: async () => inputPath,
     };
-    // As from the gallery, the file is local already and needs no space for a picker's copy.
-    const request = { media, location: 'gallery', normalize: false } as const;
+    const request = { media, normalize: false };
     return importService.importMedia(request, () => {}).result;
   }
 

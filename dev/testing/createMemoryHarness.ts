@@ -1,12 +1,6 @@
-import type { ProjectEntry } from '../../src/core/project';
 import type { ProgressListener } from '../../src/device/AudioJob';
-import type { ExportRequest } from '../../src/export/exportRequest';
-import { createStoragePaths } from '../../src/projects/storagePaths';
 import type { MediaFile } from '../device/standInMediaPicker';
-import {
-  createExportRequest,
-  createServiceHarness,
-} from './createServiceHarness';
+import { createServiceHarness } from './createServiceHarness';
 import { createTestServices } from './createTestServices';
 import { generateTrack, type TrackOptions } from './generateTrack';
 
@@ -44,11 +38,6 @@ export function createMemoryHarness() {
         );
         return job.result;
       },
-      exportEntry: (entry: ProjectEntry, changes?: Partial<ExportRequest>) =>
-        app.exporter.exportProject(
-          createExportRequest(entry, changes),
-          () => {},
-        ).result,
     };
   }
 
@@ -68,7 +57,6 @@ export function createMemoryHarness() {
 
   return {
     ...harness,
-    paths: createStoragePaths(files),
     startApp,
     captureStorage,
   };

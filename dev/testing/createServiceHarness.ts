@@ -1,10 +1,13 @@
-import type { EditSettings } from '../../src/core/editSettings';
-import { createRenderSettings } from '../../src/core/editSettings';
+import {
+  createRenderSettings,
+  type EditSettings,
+} from '../../src/core/editSettings';
 import type { ProjectEntry } from '../../src/core/project';
 import { createExportService } from '../../src/export/createExportService';
 import type { ExportRequest } from '../../src/export/exportRequest';
 import { createImportService } from '../../src/import/createImportService';
 import { createProjectService } from '../../src/projects/createProjectService';
+import { createStoragePaths } from '../../src/projects/storagePaths';
 import { openSqlJsDatabase } from '../storage/sqlJsDatabase';
 import { FakeSystemControls } from './FakeSystemControls';
 import {
@@ -13,7 +16,8 @@ import {
   type StorageDevice,
 } from './interceptDeviceCalls';
 
-export type Fault = 'error' | 'kill';
+type Fault = 'error' | 'kill';
+type ExportChanges = Partial<EditSettings & ExportRequest>;
 
 /** The project, import and export services, on storage that survives a restart. */
 export function createServiceHarness<
@@ -38,19 +42,26 @@ export function createServiceHarness<
       methodName => intercept(methodName),
     );
     const projects = createProjectService(device);
+    const exporter = createExportService(device, projects);
+
+    /** Ends this app run without any cleanup: no further device call starts. */
+    function kill() {
+      intercept = () => new Promise(() => {});
+    }
+
     return {
       system,
       projects,
       importer: createImportService(device, projects),
-      exporter: createExportService(device, projects),
+      exporter,
+      kill,
+
+      exportEntry: (entry: ProjectEntry, changes?: ExportChanges) =>
+        exporter.exportProject(createExportRequest(entry, changes), () => {})
+          .result,
 
       setInterceptor(interceptor: CallInterceptor) {
         intercept = interceptor;
-      },
-
-      /** Ends this app run without any cleanup: no further device call starts. */
-      kill() {
-        intercept = () => new Promise(() => {});
       },
 
       /** Applies `fault` to the device call at `callIndex`. False when `operation` makes fewer calls. */
@@ -68,7 +79,7 @@ export function createServiceHarness<
             if (fault === 'error') {
               throw new Error(`Injected fault in ${methodName}`);
             }
-            this.kill();
+            kill();
             resolve(undefined);
             await intercept(methodName);
           };
@@ -82,6 +93,7 @@ export function createServiceHarness<
   return {
     ...parts,
     database,
+    paths: createStoragePaths(parts.files),
     startApp,
     /** Reads the committed state through a connection of its own. */
     query: async (sql: string) => (await openDatabase()).execute(sql),
@@ -90,7 +102,7 @@ export function createServiceHarness<
 
 export function createExportRequest(
   { project, settings }: ProjectEntry,
-  changes: Partial<EditSettings & ExportRequest> = {},
+  changes: ExportChanges = {},
 ): ExportRequest {
   const {
     normalize = false,

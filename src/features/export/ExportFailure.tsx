@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../store/hooks';
 
 const EXPLANATIONS: Partial<Record<ErrorCode, Explanation>> = {
   storage_full: {
-    icon: 'harddisk',
+    icon: 'database-alert-outline',
     heading: 'Storage is full.',
     advice:
       'An export needs extra room while it runs. Free some space on your phone, then retry.',

@@ -29,7 +29,7 @@ const EXPLANATIONS: Partial<Record<ErrorCode, Explanation>> = {
       'Downloads from streaming services are locked. Use a copy that you bought or recorded.',
   },
   storage_full: {
-    icon: 'harddisk',
+    icon: 'database-alert-outline',
     heading: 'Storage is full.',
     advice:
       'Free some space on your phone, or delete a project that you no longer need. Then choose the file again.',
