@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readFileSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { PROJECT_DIRECTORY, resolveProjectPath } from '../paths.mjs';
@@ -11,11 +11,22 @@ const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
 /** Returns the command's standard output, and throws when it fails. */
 export function runReactNative(...commandArguments) {
-  return execFileSync(process.execPath, [CLI_PATH, ...commandArguments], {
-    cwd: PROJECT_DIRECTORY,
-    encoding: 'utf8',
-    maxBuffer: MAX_OUTPUT_BYTES,
-  });
+  const { status, stdout } = spawnSync(
+    process.execPath,
+    [CLI_PATH, ...commandArguments],
+    {
+      cwd: PROJECT_DIRECTORY,
+      encoding: 'utf8',
+      maxBuffer: MAX_OUTPUT_BYTES,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  if (status !== 0) {
+    throw new Error(
+      `react-native ${commandArguments[0]} exited with status ${status}.\n${stdout}`,
+    );
+  }
+  return stdout;
 }
 
 /** Bundles index.js as a release build does. `sourcePaths` are relative to the project. */
