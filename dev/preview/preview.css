@@ -74,8 +74,7 @@ body,
 .phone::after {
   position: fixed;
   z-index: 10000;
-  color: #fff;
-  mix-blend-mode: difference;
+  color: var(--text-primary);
   pointer-events: none;
 }
 .phone::before {
