@@ -3,7 +3,7 @@ import path from 'node:path';
 import { runInThisContext } from 'node:vm';
 
 /** Both this file and the bundled commands are two levels below the project root. */
-const BUILD_DIRECTORY = path.resolve(
+export const BUILD_DIRECTORY = path.resolve(
   process.env.GIUSTO_HOST_BUILD_DIRECTORY ??
     path.join(__dirname, '../../build/host'),
 );

@@ -23,11 +23,7 @@ async function runRenderCommand(commandArguments: string[]): Promise<void> {
     console.log(USAGE);
     return;
   }
-  // npm runs a script in the project's root, and passes the caller's directory as INIT_CWD.
-  const renderArguments = parseRenderArguments(
-    commandArguments,
-    process.env.INIT_CWD ?? process.cwd(),
-  );
+  const renderArguments = parseRenderArguments(commandArguments);
   assertPathsUsable(renderArguments.inputPath, renderArguments.outputPath);
   const report = await withTemporaryDirectory(
     path.join(tmpdir(), 'giusto-render-'),

@@ -7,6 +7,7 @@ import {
 } from '../../../src/core/exportRecord';
 import { isShiftInRange, MAX_SEMITONES } from '../../../src/core/pitch';
 import type { SpeedPoint } from '../../../src/core/timeMap';
+import { resolveCallerPath } from '../resolveCallerPath';
 import { parseSpeedMap } from './speedMapArgument';
 import { UsageError } from './UsageError';
 
@@ -102,18 +103,17 @@ function parseOutputFormat(
   return extension;
 }
 
-/** Resolves relative paths against `workingDirectory`. Throws UsageError. */
+/** Throws UsageError. */
 export function parseRenderArguments(
   commandArguments: string[],
-  workingDirectory: string,
 ): RenderArguments {
   const options = parseOptions(commandArguments);
   if (!options.input || !options.output) {
     throw new UsageError('--input and --output are required');
   }
   return {
-    inputPath: path.resolve(workingDirectory, options.input),
-    outputPath: path.resolve(workingDirectory, options.output),
+    inputPath: resolveCallerPath(options.input),
+    outputPath: resolveCallerPath(options.output),
     outputFormat: parseOutputFormat(options.output),
     tempo: parseTempo(options),
     semitones: parseSemitones(options.semitones),

@@ -1,7 +1,6 @@
+import { MAX_POINT_COUNT } from '../../../src/core/speedMap';
 import type { SpeedPoint } from '../../../src/core/timeMap';
 import { UsageError } from './UsageError';
-
-const MAX_POINT_COUNT = 64;
 
 /** A caller knows the decoded duration only to within the codec's padding. */
 const END_TOLERANCE_MS = 500;
