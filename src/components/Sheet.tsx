@@ -88,7 +88,7 @@ export function Sheet({
       disableElevation
       overlayColor={colors.backdrop}
       defaultOverlayOpacity={1}
-      backdropProps={{ 'aria-label': `Close ${title}` }}
+      backdropProps={{ role: 'button', 'aria-label': `Close ${title}` }}
       containerStyle={styles.container}
       indicatorStyle={styles.indicator}
       ExtraOverlayComponent={<Notices />}
