@@ -1,5 +1,6 @@
 #include "transcoder/encoding/AacEncoder.h"
 
+#include <algorithm>
 #include <utility>
 
 #include "common/JobError.h"
@@ -36,9 +37,9 @@ std::vector<PacketPtr> AacEncoder::encodePackets(int64_t firstPacket, int64_t pa
                                                  JobControl& control) const {
   const CodecContextPtr codec = openCodec();
   std::vector<PacketPtr> packets;
-  // A codec's first packet has the index of its first block. The source is padded with silence on
-  // both sides, so the codec is never flushed, and sees an attack at frame 0 coming.
-  int64_t blockIndex = firstPacket - kWarmUpPacketCount;
+  // A codec's first packet has the index of its first block. The source is padded with silence at
+  // its end, so the codec is never flushed. Warming up on silence would overshoot the bitrate.
+  int64_t blockIndex = std::max<int64_t>(firstPacket - kWarmUpPacketCount, 0);
   int64_t packetIndex = blockIndex;
   while (std::ssize(packets) < packetCount) {
     control.waitIfPausedOrThrowIfCancelled();
