@@ -6,7 +6,7 @@ namespace giusto {
 
 inline constexpr int kMaximumChannelCount = 8;
 
-// Mixes frames in FFmpeg's default layout for `channelCount`. Mono is duplicated, stereo is copied,
+// Mixes frames in the channel order of a PcmFile. Mono is duplicated, stereo is copied,
 // and a downmix never exceeds the largest input sample.
 void mixToStereo(std::span<const float> interleavedSamples, int channelCount, std::span<float> left,
                  std::span<float> right);

@@ -13,9 +13,9 @@ namespace {
 
 constexpr float kSampleRateHz = 44100;
 constexpr long kRandomSeed = 1;
-// The fundamental that the formant envelope assumes. Signalsmith's own estimate is less accurate
-// on high voices.
-constexpr float kFormantBaseHz = 200;
+// The source fundamental that the formant envelope assumes. A higher value merges close formants,
+// and Signalsmith's own estimate is less accurate on high voices.
+constexpr double kFormantBaseHz = 120;
 // The lowest speed given to the phase prediction; it does not affect timing. At exactly 0.5, the
 // sidebands of a chord are up to 10 dB higher.
 constexpr double kMinimumPredictionSpeed = 0.505;
@@ -44,7 +44,8 @@ class Stretcher final : public FrameReader {
         outputPosition_(startFrame - kPreRollFrameCount) {
     stretch_.presetDefault(channelCount, kSampleRateHz);
     stretch_.setFormantFactor(static_cast<float>(pass.formantFactor));
-    stretch_.setFormantBase(kFormantBaseHz / kSampleRateHz);
+    stretch_.setFormantBase(
+        static_cast<float>(kFormantBaseHz * pass.leadingResampleRatio / kSampleRateHz));
     inputPosition_ = getInputEnd() - stretch_.seekLength();
     input_ = openInput(inputPosition_);
   }

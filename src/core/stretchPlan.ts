@@ -99,6 +99,7 @@ function createPass(
   pitchRatio: number,
   preserveFormants: boolean,
 ): StretchPass {
+  // The stretcher works on the side with fewer frames, which is faster and resolves chords better.
   const leadingResampleRatio = Math.max(pitchRatio, 1);
   const trailingResampleRatio = pitchRatio / leadingResampleRatio;
   return {
