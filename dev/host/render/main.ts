@@ -1,5 +1,6 @@
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setFlagsFromString } from 'node:v8';
 import { createHostServices } from '../createHostServices';
 import { withTemporaryDirectory } from '../withTemporaryDirectory';
 import { assertPathsUsable } from './outputFile';
@@ -32,6 +33,9 @@ async function runRenderCommand(commandArguments: string[]): Promise<void> {
   console.log(JSON.stringify(report));
   process.exitCode = report.resultCode === 'ok' ? 0 : FAILURE_EXIT_CODE;
 }
+
+// V8 would spend most of a CPU second optimising SQLite's WebAssembly for a few statements.
+setFlagsFromString('--no-wasm-dynamic-tiering --no-wasm-tier-up');
 
 runRenderCommand(process.argv.slice(2)).catch(error => {
   const isUsageError = error instanceof UsageError;
