@@ -1,4 +1,3 @@
-import { clamp } from '../../src/core/clamp';
 import type {
   AudioOutput,
   AudioQueue,
@@ -15,13 +14,13 @@ export interface StereoFrames {
 
 /** 0 before `range`, 1 after it, and linear within it. */
 function getRangeFraction(range: FrameRange, frame: number): number {
-  return frame >= range.endFrame
-    ? 1
-    : clamp(
-        (frame - range.startFrame) / (range.endFrame - range.startFrame),
-        0,
-        1,
-      );
+  const { startFrame, endFrame } = range;
+  if (frame >= endFrame) {
+    return 1;
+  }
+  return frame <= startFrame
+    ? 0
+    : (frame - startFrame) / (endFrame - startFrame);
 }
 
 class FakeAudioQueue implements AudioQueue {

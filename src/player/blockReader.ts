@@ -5,7 +5,7 @@ import {
   type PlaybackSettings,
 } from '../core/playhead';
 import type { StereoBlock, StretchRenderer } from '../device/StretchRenderer';
-import { crossfadeInto, holdFrame, sliceBlock } from './stereoBlock';
+import { crossfadeInto, fadeOutBefore, sliceBlock } from './stereoBlock';
 
 /** 186 ms. */
 const BLOCK_FRAME_COUNT = 8192;
@@ -48,7 +48,8 @@ export function openBlockReader(
   async function readLastLoopBlock(frameCount: number): Promise<StereoBlock> {
     const block = await stream.readBlock(frameCount + SEAM_FRAME_COUNT);
     // Past the end of the result the stream drops to silence, which would click.
-    holdFrame(block, frameCount + resultFrameCount - endFrame - 1);
+    const resultEndIndex = frameCount + resultFrameCount - endFrame;
+    fadeOutBefore(block, resultEndIndex, SEAM_FRAME_COUNT);
     seamTail = sliceBlock(block, frameCount);
     return sliceBlock(block, 0, frameCount);
   }

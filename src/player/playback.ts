@@ -125,6 +125,8 @@ export function startPlayback(
     const { sourceMs } = origin;
     const reader = openBlockReader(renderer, track.source, settings, sourceMs);
     nextReader = reader;
+    const { render, normalize } = settings;
+    const gain = estimatePreviewGain(track.sourcePeak, render, normalize);
 
     const readBlocks = await readInitialBlocks(reader, origin);
     if (phase === 'closed') {
@@ -134,8 +136,12 @@ export function startPlayback(
     const skippedFrameCount = origin.getSkippedFrameCount(fadeRange.startFrame);
     const [, blocks] = splitBlocks(readBlocks, skippedFrameCount);
     if (blocks.length === 0) {
-      listener.onEnded();
-      return;
+      // The result has ended, unless a newer command leads back into it.
+      if (pendingJump === jump && latestSettings === settings) {
+        return listener.onEnded();
+      }
+      reader.close();
+      return switchQueue();
     }
 
     const previousQueue = activeQueue;
@@ -151,14 +157,11 @@ export function startPlayback(
         startFrame: fadeRange.startFrame,
         // From silence, the track's first attack is played intact.
         hasFadeIn: previousQueue !== null || sourceMs > 0,
-        gain: estimatePreviewGain(
-          track.sourcePeak,
-          settings.render,
-          settings.normalize,
-        ),
+        gain,
       },
       {
-        ...listener,
+        onError: handleError,
+        onEnded: handleQueueEnded,
         onBlockEnded: handleBlockEnded,
         onUnderrun: switchQueueIfOutdated,
       },
@@ -194,6 +197,13 @@ export function startPlayback(
       switchQueueIfOutdated();
     }
     listener.onBlockEnded();
+  }
+
+  /** During a switch, the next queue decides whether there is more to play. */
+  function handleQueueEnded(): void {
+    if (phase === 'steady') {
+      listener.onEnded();
+    }
   }
 
   function close(): void {

@@ -37,24 +37,37 @@ export function splitBlocks(
   return [before, after];
 }
 
+/** A raised cosine from 1 to 0, for `fraction` from 0 to 1. */
+function getFadeOutGain(fraction: number): number {
+  return (1 + Math.cos(Math.PI * fraction)) / 2;
+}
+
 /** Fades `outgoing` out over the start of `incoming`, in place. The two gains sum to 1. */
 export function crossfadeInto(
   incoming: StereoBlock,
   outgoing: StereoBlock,
 ): void {
+  const { left, right } = incoming;
   const frameCount = outgoing.left.length;
-  for (const channel of ['left', 'right'] as const) {
-    for (let index = 0; index < frameCount; index += 1) {
-      const weight = (1 + Math.cos((Math.PI * index) / frameCount)) / 2;
-      incoming[channel][index] +=
-        weight * (outgoing[channel][index] - incoming[channel][index]);
-    }
+  for (let index = 0; index < frameCount; index += 1) {
+    const gain = getFadeOutGain(index / frameCount);
+    left[index] += gain * (outgoing.left[index] - left[index]);
+    right[index] += gain * (outgoing.right[index] - right[index]);
   }
   incoming.peak = Math.max(incoming.peak, outgoing.peak);
 }
 
-/** Repeats the frame at `frameIndex` to the end of `block`, in place. */
-export function holdFrame(block: StereoBlock, frameIndex: number): void {
-  block.left.fill(block.left[frameIndex], frameIndex);
-  block.right.fill(block.right[frameIndex], frameIndex);
+/** Fades out the `frameCount` frames before `endIndex`, in place, as far as `block` holds them. */
+export function fadeOutBefore(
+  block: StereoBlock,
+  endIndex: number,
+  frameCount: number,
+): void {
+  const startIndex = endIndex - frameCount;
+  const lastIndex = Math.min(endIndex, block.left.length) - 1;
+  for (let index = Math.max(0, startIndex); index <= lastIndex; index += 1) {
+    const gain = getFadeOutGain((index - startIndex) / frameCount);
+    block.left[index] *= gain;
+    block.right[index] *= gain;
+  }
 }

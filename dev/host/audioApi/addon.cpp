@@ -57,14 +57,15 @@ void exportFunction(jsi::Runtime& runtime, jsi::Object& exports, const char* nam
   exports.setProperty(runtime, id, jsi::Function::createFromHostFunction(runtime, id, 0, call));
 }
 
-// Exports a function that raises a system event with the payload made from its arguments.
+// Exports a function that raises a system event with the payload made from its arguments. It
+// shares the audio thread's queue, so events arrive in order with those of renderFrames.
 template <typename PayloadFactory>
 void exportEvent(jsi::Runtime& runtime, jsi::Object& exports, const char* name,
                  const std::shared_ptr<AudioEventHandlerRegistry>& registry, AudioEvent event,
                  PayloadFactory createPayload) {
   exportFunction(runtime, exports, name, [=](jsi::Runtime& runtime, const jsi::Value* arguments) {
-    return registry->dispatchEvent(event, audioapi::kBroadcastListenerId,
-                                   createPayload(runtime, arguments));
+    return registry->dispatchEventFromAudioThread(event, audioapi::kBroadcastListenerId,
+                                                  createPayload(runtime, arguments));
   });
 }
 
@@ -96,6 +97,7 @@ jsi::Object createExports(jsi::Runtime& runtime,
               createEmptyPayload);
   exportEvent(runtime, exports, "emitRemotePause", registry,
               AudioEvent::PLAYBACK_NOTIFICATION_PAUSE, createEmptyPayload);
+  exportEvent(runtime, exports, "emitDuck", registry, AudioEvent::DUCK, createEmptyPayload);
   return exports;
 }
 
