@@ -11,6 +11,7 @@ namespace giusto {
 namespace {
 
 constexpr mode_t kFileMode = 0644;
+constexpr size_t kMaxUnflushedByteCount = 8 * 1024 * 1024;
 
 }  // namespace
 
@@ -44,7 +45,14 @@ void OutputFile::append(const void* bytes, size_t byteCount) {
   }
 }
 
+void OutputFile::appendAndFlushPeriodically(const void* bytes, size_t byteCount) {
+  append(bytes, byteCount);
+  unflushedByteCount_ += byteCount;
+  if (unflushedByteCount_ >= kMaxUnflushedByteCount) flushToStorage();
+}
+
 void OutputFile::flushToStorage() {
+  unflushedByteCount_ = 0;
   if (fsync(descriptor_) != 0) throw createWriteError(path_, errno);
 }
 

@@ -23,6 +23,8 @@ class OutputFile {
   const std::string& getPath() const { return path_; }
 
   void append(const void* bytes, size_t byteCount);
+  // Also flushes every few megabytes, so that no single flush delays a cancel for long.
+  void appendAndFlushPeriodically(const void* bytes, size_t byteCount);
   // Waits until the content is in storage, so that it survives a power loss.
   void flushToStorage();
   void commit();
@@ -30,6 +32,7 @@ class OutputFile {
  private:
   std::string path_;
   int descriptor_;
+  size_t unflushedByteCount_ = 0;
   bool isCommitted_ = false;
 };
 

@@ -17,7 +17,7 @@ void copyFile(const InputFile& input, OutputFile& output, JobControl& control) {
   int64_t offset = 0;
   while (const size_t byteCount = input.readAt(offset, buffer.data(), buffer.size())) {
     control.waitIfPausedOrThrowIfCancelled();
-    output.append(buffer.data(), byteCount);
+    output.appendAndFlushPeriodically(buffer.data(), byteCount);
     offset += static_cast<int64_t>(byteCount);
     control.reportProgress(static_cast<double>(offset) / static_cast<double>(input.getByteCount()));
   }

@@ -44,10 +44,16 @@ ByteRange ChunkFile::resolveSampleRange(ByteRange declaredRange) const {
   const int64_t nextOffset = findNextChunkOffset(declaredRange);
   if (isCompleteChunk(nextOffset) || isTag(nextOffset)) return declaredRange;
 
-  const bool hasUndeclaredSamples =
-      declaredRange.getByteCount() == 0 ||
-      file_.getByteCount() - declaredRange.end >= kMinUndeclaredByteCount;
-  return hasUndeclaredSamples ? rangeToFileEnd : declaredRange;
+  const bool isDeclaredEmpty = declaredRange.getByteCount() == 0;
+  return isDeclaredEmpty || hasUndeclaredSamples(declaredRange.end) ? rangeToFileEnd
+                                                                    : declaredRange;
+}
+
+bool ChunkFile::hasUndeclaredSamples(int64_t offset) const {
+  if (file_.getByteCount() - offset < kMinUndeclaredByteCount) return false;
+  const std::string bytes = readHeaderBytes(file_, offset, kMinUndeclaredByteCount);
+  const bool isZeroPadding = bytes.find_first_not_of('\0') == std::string::npos;
+  return !isZeroPadding;
 }
 
 ByteRange ChunkFile::readChunkBody(int64_t headerOffset) const {

@@ -22,6 +22,7 @@ class ChunkFile {
   ByteRange resolveSampleRange(ByteRange declaredRange) const;
 
  private:
+  bool hasUndeclaredSamples(int64_t offset) const;
   ByteRange readChunkBody(int64_t headerOffset) const;
   int64_t findNextChunkOffset(ByteRange body) const;
   bool isCompleteChunk(int64_t headerOffset) const;

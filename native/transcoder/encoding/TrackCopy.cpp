@@ -37,7 +37,7 @@ void writeFloatWave(SampleReader reader, OutputFile& output, JobControl& control
       createFloatWaveHeader(reader.getChannelCount(), reader.getSourceSampleRate());
   output.append(header.data(), header.size());
   for (auto samples = reader.readSamples(); !samples.empty(); samples = reader.readSamples()) {
-    output.append(samples.data(), samples.size_bytes());
+    output.appendAndFlushPeriodically(samples.data(), samples.size_bytes());
     control.reportProgress(reader.getProgress());
   }
 }
