@@ -1,0 +1,4 @@
+import { describeAudioOutputContract } from '../testing/describeAudioOutputContract';
+import { createPulledFakeOutput } from '../testing/PulledOutput';
+
+describeAudioOutputContract('FakeAudioOutput', createPulledFakeOutput);
