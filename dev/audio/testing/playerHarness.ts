@@ -64,7 +64,7 @@ export function createPlayerHarness({
   let durationMs = 0;
 
   function trackOperation<Result>(operation: Promise<Result>): Promise<Result> {
-    const settled = Promise.allSettled([operation]).then(() =>
+    const settled: Promise<unknown> = Promise.allSettled([operation]).then(() =>
       pendingOperations.delete(settled),
     );
     pendingOperations.add(settled);
