@@ -101,7 +101,7 @@ export const scenarios: Scenario[] = [
     name: 'library-titles',
     projects: [
       'Piano Concerto No. 2 in C minor, Op. 18: II. Adagio sostenuto, rehearsal version',
-      'AC/DC "live" at 100% 🎸',
+      'AC/DC "live" at 100%',
       'שיר ערש לסתיו',
     ].map(title => ({ title, durationMs: 20_000 })),
     setUp: page => page.getByText('3 projects').waitFor(),

@@ -56,10 +56,14 @@ export function ExportSheet({ isVisible, onClose }: ExportSheetProps) {
 
   useEffect(() => {
     void dispatch(loadExports(project.id));
-    return () => {
+  }, [dispatch, project.id, isVisible]);
+
+  useEffect(
+    () => () => {
       void dispatch(closeExport());
-    };
-  }, [dispatch, project.id]);
+    },
+    [dispatch],
+  );
 
   function exportProject() {
     Keyboard.dismiss();

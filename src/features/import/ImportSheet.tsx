@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { JobProgress } from '../../components/JobProgress';
 import { Sheet } from '../../components/Sheet';
+import { useLatestRef } from '../../components/useLatestRef';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { importReset } from '../../store/importSlice';
@@ -18,9 +19,11 @@ export function ImportSheet({ isVisible, onClose }: ImportSheetProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const state = useAppSelector(rootState => rootState.import);
+  const isVisibleRef = useLatestRef(isVisible);
   const importedIdRef = useRef<string | null>(null);
   const { importFrom, retryImport, cancelImport } = useImportFlow(projectId => {
-    importedIdRef.current = projectId;
+    // An import that was already being saved finishes after Close; it then only joins the list.
+    importedIdRef.current = isVisibleRef.current ? projectId : null;
     onClose();
   });
 

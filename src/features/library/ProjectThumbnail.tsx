@@ -2,6 +2,7 @@ import { ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import {
+  BAR_PITCH,
   createBarsPath,
   createFillPaint,
   getBarCount,
@@ -32,14 +33,16 @@ function drawThumbnail(
   const widthPerMs =
     (width - END_LINE_GAP - LINE_WIDTH) /
     Math.max(sourceDurationMs, resultDurationMs);
+  const barCount = getBarCount(resultDurationMs * widthPerMs);
+  // A whole pitch puts every bar on the pixel grid, so that all have the same width.
   const bounds = {
     x: 0,
     y: 0,
-    width: resultDurationMs * widthPerMs,
+    width: barCount * BAR_PITCH,
     height: THUMBNAIL_HEIGHT,
   };
   const bars = createBarsPath(
-    getResultOutline(peaks, timeMap, getBarCount(bounds.width)),
+    getResultOutline(peaks, timeMap, barCount),
     bounds,
   );
   const primaryPaint = createFillPaint(colors.textPrimary);
