@@ -92,6 +92,35 @@ describe('acceptance check 6: a loop from 10.0 to 15.0 s', () => {
     expect(audioApiAddon.getDriverState().sampleRate).toBe(44100);
   });
 
+  it("joins the stage's own samples with a smooth seam, at 70% with +3 semitones", async () => {
+    const SEAM_FRAME_COUNT = 256;
+    const edit = { speed: 0.7, semitones: 3, loop };
+    const source = harness.loadTrack(sweep, edit);
+    const { render: settings } = createSettings(TRACK_MS, edit);
+    const startFrame = mapToResultFrame(settings.timeMap, loop.startMs);
+    const periodFrameCount = convertMsToFrames(5000 / edit.speed);
+    const stream = harness.renderer.openStream({
+      source,
+      settings,
+      startFrame,
+    });
+    const { left: rendered } = await stream.readBlock(periodFrameCount);
+    stream.close();
+    await harness.startPlaying();
+
+    const output = await harness.recordOutput(15_000, LONG_PULL_FRAME_COUNT);
+
+    const seamEndIndex = periodFrameCount + SEAM_FRAME_COUNT;
+    const seam = output.subarray(periodFrameCount - 2, seamEndIndex + 2);
+    expect(measureDiscontinuity(seam)).toBeLessThan(CLICK_THRESHOLD);
+    expect(
+      measureLargestError(
+        rendered.subarray(SEAM_FRAME_COUNT),
+        output.subarray(seamEndIndex),
+      ),
+    ).toBe(0);
+  });
+
   it('repeats until paused', async () => {
     harness.loadTrack(sweep, { loop });
     await harness.startPlaying();
