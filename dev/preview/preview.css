@@ -32,6 +32,11 @@
   }
 }
 
+/* react-native-web ignores an input's selectionColor. */
+::selection {
+  background: light-dark(#d4d4d4, #595959);
+}
+
 html,
 body,
 #root {

@@ -12,7 +12,6 @@ import { selectLoopRegion, selectTimeMap } from '../../store/editorSelectors';
 import { tabSelected, type EditorTab } from '../../store/editorViewSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
-  BUTTON_HEIGHT,
   createThemedStyles,
   LINE_WIDTH,
   PAGE_MARGIN,
@@ -71,9 +70,6 @@ export function EditorWorkspace() {
         bottomOffset={KEYBOARD_CLEARANCE}
         stickyHeaderIndices={STICKY_CHILD_INDICES}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{
-          paddingBottom: bottomPadding + BUTTON_HEIGHT + SPACING.sm,
-        }}
       >
         <ProjectHeading />
         <Waveform
@@ -102,7 +98,7 @@ export function EditorWorkspace() {
           {loopRegion && <GuideLink guideId="loop" text="How Loop works" />}
         </View>
       </KeyboardAwareScrollView>
-      <View style={[styles.menu, { bottom: bottomPadding }]}>
+      <View style={[styles.menu, { paddingBottom: bottomPadding }]}>
         <SegmentedControl
           label="Tools"
           variant="menu"
@@ -125,6 +121,11 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  panel: { paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.md },
-  menu: { position: 'absolute', alignSelf: 'center' },
+  panel: { paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.md },
+  // The shadow fades out the content that scrolls toward the menu.
+  menu: {
+    alignItems: 'center',
+    backgroundColor: colors.background,
+    boxShadow: `0 -4px 8px 4px ${colors.background}`,
+  },
 }));

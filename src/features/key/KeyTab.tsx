@@ -114,7 +114,7 @@ export function KeyTab() {
         <SongKeyRow />
         <FormRow
           label="Voice"
-          note="Keeps a singer’s character in the new key."
+          note="Keeps the singer’s character."
           accessory={
             <Toggle
               label="Natural voice"

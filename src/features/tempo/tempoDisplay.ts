@@ -90,8 +90,6 @@ export function getTempoDisplay(
     ),
     percentText: formatTempoPercent(settings.tempoPercent),
     errorMessage: null,
-    note: change
-      ? change + keyNote
-      : 'Tap the time to type the length you need.',
+    note: change ? change + keyNote : 'Tap the time to type a length.',
   };
 }
