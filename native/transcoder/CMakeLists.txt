@@ -8,3 +8,6 @@ target_link_libraries(giusto_transcoder PUBLIC giusto_io giusto_ffmpeg Threads::
 target_include_directories(
   giusto_transcoder SYSTEM
   PRIVATE ${CMAKE_CURRENT_SOURCE_DIR}/../../node_modules/react-native-audio-api/common/cpp)
+
+# miniaudio's FLAC and ADPCM predictors overflow on damaged input; this makes that well defined.
+set_source_files_properties(decoding/MiniaudioSources.cpp PROPERTIES COMPILE_OPTIONS -fwrapv)
