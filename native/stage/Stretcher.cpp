@@ -11,7 +11,7 @@
 namespace giusto {
 namespace {
 
-constexpr float kSampleRateHz = 44100;
+constexpr double kSampleRateHz = 44100;
 constexpr long kRandomSeed = 1;
 // The source fundamental that the formant envelope assumes. A higher value merges close formants,
 // and Signalsmith's own estimate is less accurate on high voices.
@@ -19,8 +19,16 @@ constexpr double kFormantBaseHz = 120;
 // The lowest speed given to the phase prediction; it does not affect timing. At exactly 0.5, the
 // sidebands of a chord are up to 10 dB higher.
 constexpr double kMinimumPredictionSpeed = 0.505;
-// Four windows overlap each output frame, so the first three hops of presetDefault are incomplete.
-constexpr int kPreRollFrameCount = 3 * 1323;
+// The window and hop of Signalsmith's default preset: 120 ms and 30 ms.
+constexpr int kWindowFrameCount = 5292;
+constexpr int kHopFrameCount = 1323;
+
+// The first hop whose window overlaps `startFrame`. Hops lie on multiples of their length, so one
+// window is centred on frame 0 wherever reading starts.
+int64_t getFirstHopFrame(int64_t startFrame) {
+  const double hopIndex = std::floor(static_cast<double>(startFrame) / kHopFrameCount);
+  return (static_cast<int64_t>(hopIndex) + 1) * kHopFrameCount - kWindowFrameCount;
+}
 
 // Presents interleaved samples as the `buffer[channel][frame]` that Signalsmith indexes.
 struct InterleavedView {
@@ -39,10 +47,10 @@ class Stretcher final : public FrameReader {
  public:
   Stretcher(const FrameReaderFactory& openInput, int channelCount, const StretchPass& pass,
             int64_t startFrame)
-      : FrameReader(channelCount, kPreRollFrameCount),
+      : FrameReader(channelCount, static_cast<int>(startFrame - getFirstHopFrame(startFrame))),
         pass_(pass),
-        outputPosition_(startFrame - kPreRollFrameCount) {
-    stretch_.presetDefault(channelCount, kSampleRateHz);
+        outputPosition_(getFirstHopFrame(startFrame)) {
+    stretch_.configure(channelCount, kWindowFrameCount, kHopFrameCount);
     stretch_.setFormantFactor(static_cast<float>(pass.formantFactor));
     stretch_.setFormantBase(
         static_cast<float>(kFormantBaseHz * pass.leadingResampleRatio / kSampleRateHz));
@@ -51,17 +59,23 @@ class Stretcher final : public FrameReader {
   }
 
  private:
-  // One block is one hop. Seeking before each gives Signalsmith the exact speed; left to infer it
-  // from whole frames, Signalsmith is up to 1.3 cents out of tune close to 100%.
   void produceBlock(std::vector<float>& block) override {
+    block.assign(countSamples(kHopFrameCount), 0);
+    // The first window that has sound fixes the phases. One centred a hop before frame 0 would move
+    // an attack at frame 0 out of the result.
+    if (getWindowCenter() > -kHopFrameCount / 2.0) {
+      processHop(block);
+    }
+    outputPosition_ += kHopFrameCount;
+  }
+
+  // Seeking before each hop gives Signalsmith the exact speed. Left to infer it from whole frames,
+  // Signalsmith is up to 1.3 cents out of tune close to 100%.
+  void processHop(std::vector<float>& block) {
     advanceHistory(getInputEnd());
     const InterleavedView history{history_.data(), getChannelCount()};
     stretch_.seek(history, stretch_.seekLength(), std::max(getSpeed(), kMinimumPredictionSpeed));
-
-    const int hopFrameCount = stretch_.intervalSamples();
-    block.resize(countSamples(hopFrameCount));
-    stretch_.process(history, 0, InterleavedView{block.data(), getChannelCount()}, hopFrameCount);
-    outputPosition_ += hopFrameCount;
+    stretch_.process(history, 0, InterleavedView{block.data(), getChannelCount()}, kHopFrameCount);
   }
 
   // Leaves the seekLength() frames before `inputEnd` in `history_`.
@@ -86,10 +100,9 @@ class Stretcher final : public FrameReader {
 
   // The mean speed over the hop around the next window's centre.
   double getSpeed() const {
-    const double hopFrameCount = stretch_.intervalSamples();
-    const double hopStart = getWindowCenter() - hopFrameCount / 2;
-    return (interpolateInputFrame(hopStart + hopFrameCount) - interpolateInputFrame(hopStart)) /
-           hopFrameCount;
+    const double hopStart = getWindowCenter() - kHopFrameCount / 2.0;
+    return (interpolateInputFrame(hopStart + kHopFrameCount) - interpolateInputFrame(hopStart)) /
+           kHopFrameCount;
   }
 
   // Extrapolates the first and last spans beyond the tables.
