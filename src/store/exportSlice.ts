@@ -18,6 +18,10 @@ interface ExportState {
 
 const initialState: ExportState = { job: { status: 'idle' }, records: [] };
 
+function getWholePercent({ fraction }: TimedProgress): number {
+  return Math.floor(fraction * 100);
+}
+
 export const exportSlice = createSlice({
   name: 'export',
   initialState,
@@ -29,7 +33,11 @@ export const exportSlice = createSlice({
       state.job = { status: 'running', fraction: 0, remainingMs: null };
     },
     exportProgressed(state, action: PayloadAction<TimedProgress>) {
-      if (state.job.status === 'running') {
+      // One update for each percent bounds the renders and keeps the time left from flickering.
+      if (
+        state.job.status === 'running' &&
+        getWholePercent(action.payload) > getWholePercent(state.job)
+      ) {
         Object.assign(state.job, action.payload);
       }
     },

@@ -85,7 +85,3 @@ export function startImport(
       return { media, projectId: null };
     });
 }
-
-export function openAppSettings(): AppThunk<Promise<void>> {
-  return (_, __, { device }) => device.system.openAppSettings();
-}

@@ -7,3 +7,7 @@ export function playHapticTick(): AppThunk {
 export function openSubscriptionPage(): AppThunk<Promise<void>> {
   return (_, __, { device }) => device.system.openSubscriptionPage();
 }
+
+export function openAppSettings(): AppThunk<Promise<void>> {
+  return (_, __, { device }) => device.system.openAppSettings();
+}

@@ -13,7 +13,7 @@ import { SPACING } from '../../theme';
 import { EarlierExports } from './EarlierExports';
 import { ExportSummary } from './ExportSummary';
 
-const BITRATE_SEGMENTS = BITRATES_KBPS.map(value => ({
+export const BITRATE_SEGMENTS = BITRATES_KBPS.map(value => ({
   value,
   text: String(value),
   label: `${value} kbps`,

@@ -3,7 +3,7 @@ import { SheetMessage, type Explanation } from '../../components/SheetMessage';
 import type { ErrorCode } from '../../core/AppError';
 import { useAppDispatch } from '../../store/hooks';
 import { importReset } from '../../store/importSlice';
-import { openAppSettings } from '../../store/importThunks';
+import { openAppSettings } from '../../store/systemThunks';
 
 const EXPLANATIONS: Partial<Record<ErrorCode, Explanation>> = {
   no_audio_track: {

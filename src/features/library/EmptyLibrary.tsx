@@ -4,17 +4,18 @@ import { Button } from '../../components/Button';
 import { useBottomPadding } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { useAppNavigation } from '../../navigation/routes';
-import { PAGE_MARGIN, SPACING } from '../../theme';
+import { PAGE_MARGIN, SPACING, useIsLargeText } from '../../theme';
 import { FitIllustration } from './FitIllustration';
 
 const MAX_TEXT_WIDTH = 300;
 
 export function EmptyLibrary({ onImport }: { onImport(): void }) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <ScrollView contentContainerStyle={styles.introduction}>
-        <FitIllustration />
+        {!isLargeText && <FitIllustration />}
         <AppText
           variant="title"
           role="heading"

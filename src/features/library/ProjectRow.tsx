@@ -18,6 +18,7 @@ import {
   LINE_WIDTH,
   PAGE_MARGIN,
   SPACING,
+  useIsLargeText,
 } from '../../theme';
 import { ProjectThumbnail } from './ProjectThumbnail';
 import { PROJECT_ACTIONS, RowActions, type ProjectAction } from './RowActions';
@@ -36,6 +37,7 @@ function SwipeableProjectRow({
 }: ProjectRowProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isStacked = useIsLargeText();
   const isPro = useAppSelector(selectIsPro);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -84,8 +86,12 @@ function SwipeableProjectRow({
           onLongPress={() => swipeableRef.current?.openRight()}
           style={({ pressed }) => [styles.content, pressed && styles.pressed]}
         >
-          <View style={styles.line}>
-            <AppText variant="heading" numberOfLines={1} style={styles.title}>
+          <View style={!isStacked && styles.line}>
+            <AppText
+              variant="heading"
+              numberOfLines={isStacked ? 2 : 1}
+              style={styles.title}
+            >
               {project.title}
             </AppText>
             <AppText variant="caption">{dateText}</AppText>
