@@ -36,7 +36,7 @@ test('acceptance check 9: dragging every point of a 60 s track up to 150% gives 
   await expect(page.getByRole('status')).toContainText('40.0 s');
 
   await pressButton(page, 'Done');
-  await expect(page.getByText('1:00 → 40.0 s')).toBeVisible();
+  await expect(page.getByText('1:00 → 40.0 s · Original key')).toBeVisible();
 });
 
 test('holding a point deletes it', async ({ page }) => {

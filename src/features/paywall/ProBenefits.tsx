@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FormRow, FormSection } from '../../components/FormSection';
+import { clamp } from '../../core/clamp';
 import { MAX_POINT_COUNT } from '../../core/speedMap';
 import { SPACING } from '../../theme';
 import { CurvePreview, EXAMPLE_POINTS } from '../speedMap/CurvePreview';
@@ -23,7 +24,10 @@ const BENEFITS = [
   },
 ];
 
-const ILLUSTRATION_HEIGHT_FRACTION = 0.16;
+/** The illustration takes the height that the rest of the screen leaves, within these limits. */
+const MIN_ILLUSTRATION_HEIGHT = 56;
+const MAX_ILLUSTRATION_HEIGHT = 150;
+const OTHER_CONTENT_HEIGHT = 710;
 const ILLUSTRATION_POINT_RADIUS = 5.5;
 const BAR_COUNT = 104;
 /** Each phrase of the illustration's waveform is a bell curve over the width, from 0 to 1. */
@@ -52,7 +56,11 @@ export function ProBenefits({ headline }: { headline: string }) {
       <CurvePreview
         points={EXAMPLE_POINTS}
         peaks={ILLUSTRATION_PEAKS}
-        height={Math.round(height * ILLUSTRATION_HEIGHT_FRACTION)}
+        height={clamp(
+          height - OTHER_CONTENT_HEIGHT,
+          MIN_ILLUSTRATION_HEIGHT,
+          MAX_ILLUSTRATION_HEIGHT,
+        )}
         pointRadius={ILLUSTRATION_POINT_RADIUS}
       />
       <FormSection>
@@ -70,7 +78,7 @@ const styles = StyleSheet.create({
   benefits: {
     flexGrow: 1,
     justifyContent: 'space-evenly',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingBottom: SPACING.sm,
   },
 });

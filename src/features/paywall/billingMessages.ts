@@ -47,7 +47,7 @@ export const PURCHASE_MESSAGES: Record<PurchaseStatus, BillingMessage | null> =
     success: null,
     cancelled: null,
     pending: {
-      text: 'The store is confirming your purchase. Pro unlocks by itself, even if you close this page.',
+      text: 'The store is confirming your purchase. You can close this page while you wait.',
       isError: false,
     },
     offline: OFFLINE_MESSAGE,

@@ -9,10 +9,10 @@ import { useAppNavigation } from '../../navigation/routes';
 import { selectSettings, selectTimeMap } from '../../store/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { restoreFlatTempo } from '../../store/tempoThunks';
-import { SPACING } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../theme';
 import { CurvePreview } from './CurvePreview';
 
-const PREVIEW_HEIGHT = 64;
+const PREVIEW_HEIGHT = 80;
 const PREVIEW_POINT_RADIUS = 4.5;
 
 /** `80% to 150%`, or one percentage for a flat map. */
@@ -31,7 +31,11 @@ export function ActiveMapPanel() {
   const { resultDurationMs } = useAppSelector(selectTimeMap);
   return (
     <View>
-      <AppText variant="label" isCentered>
+      <AppText
+        variant="label"
+        isCentered
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {`Speed Map · ${formatSpeedRange(points)}`}
       </AppText>
       <AppText variant="display" isCentered style={styles.duration}>
@@ -61,7 +65,7 @@ export function ActiveMapPanel() {
 }
 
 const styles = StyleSheet.create({
-  duration: { marginVertical: SPACING.xs },
+  duration: { marginTop: SPACING.xs, marginBottom: SPACING.md },
   actions: {
     marginTop: SPACING.md,
     flexDirection: 'row',

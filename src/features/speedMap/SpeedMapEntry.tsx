@@ -34,7 +34,7 @@ function getNote(hasMap: boolean, isPro: boolean): string | null {
   if (!hasMap) {
     return 'Speed up and slow down over the track.';
   }
-  return isPro ? null : 'Your map is kept, and is off without Pro.';
+  return isPro ? null : 'Kept, but off without Pro.';
 }
 
 /** The Advanced tab's way into the Speed Map, or into the Paywall without Pro. */

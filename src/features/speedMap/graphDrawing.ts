@@ -24,7 +24,7 @@ import {
 
 /** The bars are centred on 100%, and the loudest reaches this far above and below it. */
 const BAR_REACH_PERCENT = 36;
-const SPEED_LABEL_GAP = 11;
+const SPEED_LABEL_GAP = 13;
 /** From the middle of a line of axis text to its baseline. */
 const BASELINE_OFFSET = 3.5;
 const DIRECTION_LABEL_INSET = { x: 6, y: 13 };

@@ -61,15 +61,16 @@ export function usePointDrag(plot: DerivedValue<Plot>) {
     testID: 'speed-point-drag',
     minDistance: DRAG_THRESHOLD,
     maxPointers: 1,
-    // A drag that starts away from every point is left to the playhead and the scroll view.
-    onTouchesDown: ({ handlerTag, changedTouches }) => {
-      if (!findTouchedPoint(plot.value, shownPoints.value, changedTouches[0])) {
-        GestureStateManager.fail(handlerTag);
-      }
-    },
     onBegin: ({ x, y }) => {
       const point = findTouchedPoint(plot.value, shownPoints.value, { x, y });
       grab.value = point && { point, touch: { x, y }, lastMove: point };
+    },
+    // Leaves a drag away from every point to the playhead and the scroll view. Failing takes
+    // effect only once the gesture has begun, which is after onTouchesDown.
+    onTouchesMove: ({ handlerTag }) => {
+      if (!grab.value) {
+        GestureStateManager.fail(handlerTag);
+      }
     },
     onActivate: () => {
       if (grab.value) {
