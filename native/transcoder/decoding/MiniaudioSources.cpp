@@ -66,16 +66,11 @@ class FlacSource : public MiniaudioSource {
   }
 
   std::optional<double> estimateDurationMs(double cutoffMs) override {
-    // A streaming encoder declares 0.
-    if (decoder_->totalPCMFrameCount == 0) return std::nullopt;
     const double declaredMs =
         convertFramesToMs(static_cast<double>(decoder_->totalPCMFrameCount), sampleRate_);
-    if (declaredMs <= cutoffMs) return declaredMs;
-
-    const auto cutoffFrame = static_cast<ma_uint64>(cutoffMs * sampleRate_ / 1000);
-    const bool isSeekDone = ma_dr_flac_seek_to_pcm_frame(decoder_.get(), cutoffFrame);
-    reader_.rethrowFailure();
-    if (isSeekDone && readBlock()) return declaredMs;
+    // A streaming encoder declares 0. A seek cannot confirm a long duration: miniaudio's binary
+    // search has undefined behaviour when the header is wrong.
+    if (declaredMs > 0 && declaredMs <= cutoffMs) return declaredMs;
     return std::nullopt;
   }
 
