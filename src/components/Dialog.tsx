@@ -45,7 +45,8 @@ export function Dialog({
     <Modal
       visible={isVisible}
       transparent
-      animationType="fade"
+      // On iOS, a Sheet that closes while its Dialog is fading out stays presented and blocks all input.
+      animationType={isVisible ? 'fade' : 'none'}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onCancel}
