@@ -1,6 +1,7 @@
 #include "modules/StretchRendererModule.h"
 
 #include <cstdint>
+#include <cstring>
 #include <utility>
 #include <vector>
 
@@ -16,13 +17,14 @@ double readNumber(jsi::Runtime& runtime, const jsi::Object& object, const char* 
   return object.getProperty(runtime, name).asNumber();
 }
 
+// The property is a Float64Array that spans its whole buffer.
 std::vector<double> readNumbers(jsi::Runtime& runtime, const jsi::Object& object,
                                 const char* name) {
-  const jsi::Array array = object.getPropertyAsObject(runtime, name).asArray(runtime);
-  std::vector<double> numbers(array.size(runtime));
-  for (size_t index = 0; index < numbers.size(); ++index) {
-    numbers[index] = array.getValueAtIndex(runtime, index).asNumber();
-  }
+  const jsi::ArrayBuffer buffer = object.getPropertyAsObject(runtime, name)
+                                      .getPropertyAsObject(runtime, "buffer")
+                                      .getArrayBuffer(runtime);
+  std::vector<double> numbers(buffer.size(runtime) / sizeof(double));
+  std::memcpy(numbers.data(), buffer.data(runtime), numbers.size() * sizeof(double));
   return numbers;
 }
 

@@ -23,8 +23,8 @@ export interface StretchPass {
   /** Scales the spectral envelope inside the stretcher. 1 leaves it unchanged. */
   formantFactor: number;
   /** The stretcher moves inputFrames[i] to outputFrames[i], and interpolates linearly between. */
-  inputFrames: number[];
-  outputFrames: number[];
+  inputFrames: Float64Array;
+  outputFrames: Float64Array;
 }
 
 /** Everything that native/stage needs to render. Without passes, it copies the source. */
@@ -43,14 +43,18 @@ function sampleTimeMap(timeMap: TimeMap): TimeTable {
   const sourceTimesMs = [0];
   const resultTimesMs = [0];
 
-  function appendSpan(endSourceMs: number, endResultMs: number): void {
+  function appendSpan(
+    segmentMap: TimeMap,
+    endSourceMs: number,
+    endResultMs: number,
+  ): void {
     const lastIndex = sourceTimesMs.length - 1;
     const middleSourceMs = (sourceTimesMs[lastIndex] + endSourceMs) / 2;
-    const middleResultMs = mapToResultMs(timeMap, middleSourceMs);
+    const middleResultMs = mapToResultMs(segmentMap, middleSourceMs);
     const interpolatedMs = (resultTimesMs[lastIndex] + endResultMs) / 2;
     if (Math.abs(middleResultMs - interpolatedMs) > TABLE_TOLERANCE_MS) {
-      appendSpan(middleSourceMs, middleResultMs);
-      appendSpan(endSourceMs, endResultMs);
+      appendSpan(segmentMap, middleSourceMs, middleResultMs);
+      appendSpan(segmentMap, endSourceMs, endResultMs);
     } else {
       sourceTimesMs.push(endSourceMs);
       resultTimesMs.push(endResultMs);
@@ -59,9 +63,16 @@ function sampleTimeMap(timeMap: TimeMap): TimeTable {
 
   timeMap.segments
     .filter(segment => segment.sourceEndMs > segment.sourceStartMs)
-    .forEach(({ sourceEndMs }) =>
-      appendSpan(sourceEndMs, mapToResultMs(timeMap, sourceEndMs)),
-    );
+    .forEach(segment => {
+      // A map of one segment spares each of the many lookups a search.
+      const segmentMap = { ...timeMap, segments: [segment] };
+      const { sourceEndMs } = segment;
+      appendSpan(
+        segmentMap,
+        sourceEndMs,
+        mapToResultMs(segmentMap, sourceEndMs),
+      );
+    });
   return { sourceTimesMs, resultTimesMs };
 }
 
@@ -106,10 +117,10 @@ function createPass(
     leadingResampleRatio,
     trailingResampleRatio,
     formantFactor: preserveFormants ? 1 / pitchRatio : 1,
-    inputFrames: inputTimesMs.map(
+    inputFrames: new Float64Array(inputTimesMs).map(
       timeMs => (timeMs * FRAMES_PER_MS) / leadingResampleRatio,
     ),
-    outputFrames: outputTimesMs.map(
+    outputFrames: new Float64Array(outputTimesMs).map(
       timeMs => timeMs * FRAMES_PER_MS * trailingResampleRatio,
     ),
   };
