@@ -61,14 +61,11 @@ export function usePointDrag(plot: DerivedValue<Plot>) {
     testID: 'speed-point-drag',
     minDistance: DRAG_THRESHOLD,
     maxPointers: 1,
-    onBegin: ({ x, y }) => {
+    onBegin: ({ handlerTag, x, y }) => {
       const point = findTouchedPoint(plot.value, shownPoints.value, { x, y });
       grab.value = point && { point, touch: { x, y }, lastMove: point };
-    },
-    // Leaves a drag away from every point to the playhead and the scroll view. Failing takes
-    // effect only once the gesture has begun, which is after onTouchesDown.
-    onTouchesMove: ({ handlerTag }) => {
-      if (!grab.value) {
+      if (!point) {
+        // Leaves the touch to the playhead and the scroll view.
         GestureStateManager.fail(handlerTag);
       }
     },

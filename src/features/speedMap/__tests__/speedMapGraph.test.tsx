@@ -4,10 +4,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import {
-  joinSamples,
-  measurePeak,
-} from '../../../../dev/audio/testing/signals';
+import { joinSamples } from '../../../../dev/audio/testing/signals';
 import { createMediaFile } from '../../../../dev/device/standInMediaPicker';
 import { seedProjects } from '../../../../dev/device/seedProjects';
 import { encodeWav } from '../../../../dev/media/wav';
@@ -36,6 +33,7 @@ import { convertFramesToMs, convertMsToFrames } from '../../../core/pcm';
 
 const PULL_FRAME_COUNT = 2048;
 const PULL_INTERVAL_MS = 20;
+const AUDIBLE_LEVEL = 0.01;
 
 async function renderSpeedMap(settings = {}) {
   await renderEditor(
@@ -71,14 +69,10 @@ async function recordOutput(audioOutput, durationMs) {
   return joinSamples(parts);
 }
 
-/** A sine is above half its peak for two thirds of the time. Gaps from a slow machine do not count. */
+/** Counts audible samples, so that gaps from a slow machine add nothing. */
 function measureToneMs(samples) {
-  const peak = measurePeak(samples);
-  return (
-    1.5 *
-    convertFramesToMs(
-      samples.filter(sample => Math.abs(sample) > peak / 2).length,
-    )
+  return convertFramesToMs(
+    samples.filter(sample => Math.abs(sample) > AUDIBLE_LEVEL).length,
   );
 }
 
