@@ -4,7 +4,8 @@
     <!-- Preview continues with the screen off. -->
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
-    <!-- Billing tells an offline device from an account without Pro. -->
+    <!-- Billing tells an offline device from an account without Pro. That also requires the INTERNET
+         permission that Play Billing merges in: without it, getActiveNetwork is null at targetSdk 36. -->
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
 
     <!-- react-native-fs merges in the first, which implies the second. The pickers need neither. -->
