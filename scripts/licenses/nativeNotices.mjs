@@ -39,12 +39,12 @@ export const NATIVE_NOTICES = [
   createNotice(
     'Signalsmith Stretch',
     'MIT',
-    'Copyright (c) Geraint Luff / Signalsmith Audio Ltd.',
+    'Copyright (c) 2022 Geraint Luff / Signalsmith Audio Ltd. Includes Signalsmith Linear, Copyright (c) 2025 Signalsmith Audio.',
   ),
   createNotice(
     'r8brain',
     'MIT',
-    'Sample rate converter designed by Aleksey Vaneev of Voxengo. Copyright (c) 2013-2025 Aleksey Vaneev',
+    'Sample rate converter designed by Aleksey Vaneev of Voxengo. Copyright (c) 2013-2025 Aleksey Vaneev. Uses functions from the FFT package by Takuya Ooura, Copyright (C) 1996-2001 Takuya OOURA.',
   ),
   extractNotice(
     'PFFFT',
@@ -62,19 +62,19 @@ export const NATIVE_NOTICES = [
   createFontNotice('Spectral', 'Spectral-OFL.txt'),
   createFontNotice('IBM Plex Mono', 'IBMPlexMono-OFL.txt'),
   createNotice(
-    'Material Design Icons, AndroidX, Folly, fbjni, Kotlin, Oboe, OkHttp, SoLoader',
+    'Material Design Icons, AndroidX, Folly, fbjni, Kotlin, Oboe, OkHttp, OpenSSL, SoLoader',
     'Apache-2.0',
-    'Copyright (c) Pictogrammers, the Android Open Source Project, Meta Platforms, Inc., JetBrains s.r.o. and Square, Inc., each for their own work.',
+    'Copyright (c) Pictogrammers, the Android Open Source Project, Meta Platforms, Inc., JetBrains s.r.o., Square, Inc. and the OpenSSL Project Authors, each for their own work.',
   ),
   createNotice(
     'Skia, glog, double-conversion, parts of WebKit',
     'BSD-3-Clause',
-    'Copyright (c) Google Inc., the V8 project authors and the WebKit authors, each for their own work.',
+    'Skia: Copyright 2011 Google Inc. glog: Copyright (c) 2008, Google Inc. double-conversion: Copyright 2006-2011, the V8 project authors. WebKit: Copyright (C) 2010, 2012 Google Inc., 2016 The Chromium Authors and 2020 Apple Inc. All rights reserved.',
   ),
   createNotice(
     'Hermes, Yoga, Fresco, fmt, fast_float',
     'MIT',
-    'Copyright (c) Meta Platforms, Inc. and affiliates, Victor Zverovich and the fast_float authors, each for their own work.',
+    'Hermes, Yoga and Fresco: Copyright (c) Meta Platforms, Inc. and affiliates. fmt: Copyright (c) 2012 - present, Victor Zverovich and {fmt} contributors. fast_float: Copyright (c) 2021 The fast_float authors.',
   ),
   extractNotice(
     'concurrentqueue',
