@@ -21,7 +21,7 @@ export interface Player {
   /** Also retries after a failure. Outside the loop region, it starts at the region's start. */
   play(): void;
   pause(): void;
-  /** A position outside the loop region goes to the region's start. */
+  /** While playing, a position outside the loop region goes to the region's start. */
   seek(sourceMs: number): void;
   getSourceMs(): number;
   /** Stops playback and releases the output, the audio session and the source file. */

@@ -1,7 +1,6 @@
 import areEqual from 'fast-deep-equal';
 import { clamp } from '../core/clamp';
 import { convertFramesToMs } from '../core/pcm';
-import { constrainToLoop } from '../core/playhead';
 import type { AudioSessionEvent } from '../device/AudioSession';
 import type { DeviceServices } from '../device/DeviceServices';
 import { createAudioDevice } from './audioDevice';
@@ -196,12 +195,8 @@ export function createPlayer({
 
     seek(sourceMs) {
       if (loaded) {
-        const { settings } = loaded;
-        const { sourceDurationMs } = settings.render.timeMap;
-        pausedSourceMs = constrainToLoop(
-          settings,
-          clamp(sourceMs, 0, sourceDurationMs),
-        );
+        const { sourceDurationMs } = loaded.settings.render.timeMap;
+        pausedSourceMs = clamp(sourceMs, 0, sourceDurationMs);
         playback?.seek(pausedSourceMs);
         emitState();
       }
