@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import type { EditSettings } from '../../src/core/editSettings';
 import { selectEntries } from '../../src/projects/projectRepository';
 import { measureFrequencyHz } from '../audio/testing/signals';
@@ -12,7 +17,10 @@ export async function enterValue(label: string, text: string): Promise<void> {
   fireEvent(screen.getByLabelText(label), 'submitEditing');
 }
 
-export async function enterTargetDuration(minutes: string, seconds: string): Promise<void> {
+export async function enterTargetDuration(
+  minutes: string,
+  seconds: string,
+): Promise<void> {
   await enterValue('Target duration, minutes', minutes);
   await enterValue('Target duration, seconds', seconds);
 }
@@ -30,20 +38,32 @@ export async function pressSwitch(name: string): Promise<void> {
 }
 
 /** As a screen reader's swipe up or down does. */
-export function adjustSlider(name: string, actionName: 'increment' | 'decrement'): void {
-  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
+export function adjustSlider(
+  name: string,
+  actionName: 'increment' | 'decrement',
+): void {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }
 
 /** The newest project's settings, as the database has them. */
-export async function readStoredSettings(services: TestServices): Promise<EditSettings> {
+export async function readStoredSettings(
+  services: TestServices,
+): Promise<EditSettings> {
   const [{ settings }] = await selectEntries(await services.openDatabase());
   return settings;
 }
 
 /** Advances the output's clock until it plays a tone within 1% of `frequencyHz`. */
-export async function waitForOutputTone({ audioOutput }: TestServices, frequencyHz: number): Promise<void> {
+export async function waitForOutputTone(
+  { audioOutput }: TestServices,
+  frequencyHz: number,
+): Promise<void> {
   await waitFor(() => {
     const { left } = audioOutput.pullFrames(PULL_FRAME_COUNT);
-    expect(Math.abs(measureFrequencyHz(left) / frequencyHz - 1)).toBeLessThan(0.01);
+    expect(Math.abs(measureFrequencyHz(left) / frequencyHz - 1)).toBeLessThan(
+      0.01,
+    );
   });
 }
