@@ -24,6 +24,8 @@ interface DialogProps {
   onConfirm(): void;
   /** Also called for Android's back button. */
   onCancel(): void;
+  /** Focus an input here: Android opens no keyboard before the dialog's window is shown. */
+  onShow?(): void;
   /** Shown between the message and the buttons. */
   children?: ReactNode;
 }
@@ -38,6 +40,7 @@ export function Dialog({
   isConfirmDisabled = false,
   onConfirm,
   onCancel,
+  onShow,
   children,
 }: DialogProps) {
   const styles = useStyles();
@@ -50,6 +53,7 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onCancel}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView

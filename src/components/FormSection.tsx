@@ -9,6 +9,7 @@ import {
   type ColorName,
 } from '../theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 const LABEL_WIDTH = 96;
 const TICK_WIDTH = 5;
@@ -47,6 +48,7 @@ export function FormRow({
   noteColor,
   footer,
 }: FormRowProps) {
+  useAnnouncement(noteColor === 'error' ? note : null);
   const styles = useStyles();
   const isStacked = useIsLargeText();
   return (
@@ -61,14 +63,11 @@ export function FormRow({
           {accessory}
         </View>
         {note ? (
-          <AppText
-            variant="caption"
-            color={noteColor}
-            aria-live={noteColor === 'error' ? 'polite' : undefined}
-            style={styles.note}
-          >
-            {note}
-          </AppText>
+          <View style={styles.note}>
+            <AppText variant="caption" color={noteColor}>
+              {note}
+            </AppText>
+          </View>
         ) : null}
         {footer}
       </View>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import {
@@ -14,7 +14,7 @@ const NOTICE_DURATION_MS = 5000;
 
 function Notice({ message }: { message?: string }) {
   return (
-    <View role="alert" aria-live="polite" style={useStyles().notice}>
+    <View role="alert" style={useStyles().notice}>
       <AppText variant="body" color="background">
         {message}
       </AppText>
@@ -28,6 +28,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function showNotice(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'notice',
     text1: message,

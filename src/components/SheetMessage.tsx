@@ -4,6 +4,7 @@ import { SPACING } from '../theme';
 import { AppText } from './AppText';
 import { DoubleRule } from './DoubleRule';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface Explanation {
   icon: IconName;
@@ -37,9 +38,10 @@ export function SheetMessage({
   fileName,
   children,
 }: SheetMessageProps) {
+  useAnnouncement(`${heading} ${advice}`);
   return (
     <>
-      <View accessible role="alert" aria-live="polite" style={styles.message}>
+      <View accessible role="alert" style={styles.message}>
         <Icon name={icon} size={32} />
         <AppText variant="heading">{heading}</AppText>
         <AppText variant="body" color="textSecondary">

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import {
   createThemedStyles,
@@ -20,6 +21,7 @@ interface TextFieldProps extends TextInputProps {
   /** Fixed text after the input, such as a file extension. */
   suffix?: string;
   isInvalid?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 /** An underlined line of text that fills the available width. */

@@ -26,6 +26,7 @@ const INTERVAL_NAMES = [
 
 /** Rounds half away from zero, and never returns negative zero. */
 function roundToTenth(value: number): number {
+  'worklet';
   return (Math.sign(value) * Math.round(Math.abs(value) * 10)) / 10 || 0;
 }
 
@@ -50,10 +51,12 @@ export function isPitchPercentInRange(percent: number): boolean {
 }
 
 export function getPitchRatio(semitones: number): number {
+  'worklet';
   return 2 ** (semitones / SEMITONES_PER_OCTAVE);
 }
 
 export function convertSemitonesToPercent(semitones: number): number {
+  'worklet';
   return (getPitchRatio(semitones) - 1) * 100;
 }
 
@@ -72,11 +75,13 @@ export function formatSign(value: number): string {
 
 /** `+2.0`, `−0.5` or `0.0`. */
 export function formatSignedTenths(value: number): string {
+  'worklet';
   const rounded = roundToTenth(value);
   return formatSign(rounded) + Math.abs(rounded).toFixed(1);
 }
 
 export function formatPitchPercent(percent: number): string {
+  'worklet';
   return `${formatSignedTenths(percent)}%`;
 }
 
@@ -92,6 +97,7 @@ export function formatKeyShift(semitones: number, unit: KeyInputUnit): string {
 
 /** `a whole step and 30 cents up`. */
 export function describeInterval(semitones: number): string {
+  'worklet';
   if (semitones === 0) {
     return 'original key';
   }

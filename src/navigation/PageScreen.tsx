@@ -1,13 +1,9 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
-import {
-  BackButton,
-  Screen,
-  TopBar,
-  useBottomPadding,
-} from '../components/Screen';
+import { BackButton, Screen, TopBar } from '../components/Screen';
 import { PAGE_MARGIN, SPACING } from '../theme';
 import { useAppNavigation } from './routes';
 
@@ -47,10 +43,8 @@ export function PageScreen({ title, subtitle, children }: PageScreenProps) {
         }
       />
       <ScrollView
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: useBottomPadding() },
-        ]}
+        style={{ marginBottom: useSafeAreaInsets().bottom }}
+        contentContainerStyle={styles.content}
       >
         <View style={styles.heading}>
           <AppText variant="title" role="heading">
@@ -65,7 +59,11 @@ export function PageScreen({ title, subtitle, children }: PageScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingBottom: SPACING.md,
+  },
   heading: {
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,

@@ -9,11 +9,12 @@ import type { ScreenProps } from '../navigation/routes';
 import {
   selectCanExport,
   selectHasOpenProject,
+  selectSettings,
 } from '../store/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { openEditor } from '../store/openEditor';
 
-export function EditorScreen({ route }: ScreenProps<'Editor'>) {
+export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   const { projectId } = route.params;
   const dispatch = useAppDispatch();
   const isOpen = useAppSelector(
@@ -28,6 +29,13 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   useLayoutEffect(
     () => dispatch(openEditor(projectId)),
     [dispatch, projectId, openAttemptCount],
+  );
+
+  // The back swipe of iOS would take a drag of a loop handle at the left edge.
+  const isLoopOn = useAppSelector(state => selectSettings(state).loopOn);
+  useLayoutEffect(
+    () => navigation.setOptions({ gestureEnabled: !isLoopOn }),
+    [navigation, isLoopOn],
   );
 
   // Pressing Export commits the focused field, whose value can turn out to be out of range.

@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import areEqual from 'fast-deep-equal';
 import {
   createDefaultSettings,
   createRenderSettings,
@@ -11,6 +12,8 @@ import type { MusicalKey } from '../core/musicalKey';
 import type { PlaybackSettings } from '../core/playhead';
 import { getExactDurationMs, type Project } from '../core/project';
 import { createCurvedTimeMap } from '../core/timeMap';
+import type { InvalidEntry } from './editorSlice';
+import type { EditorTab } from './editorViewSlice';
 import { selectIsPro } from './entitlementSlice';
 import { selectProjectEntry } from './projectsSlice';
 import { selectDraftPoints, selectIsDraftOpen } from './speedMapDraft';
@@ -40,9 +43,27 @@ export function selectCanRedo(state: RootState): boolean {
   return state.settingsHistory.future.length > 0;
 }
 
+const FIELD_TABS: Record<InvalidEntry['field'], EditorTab> = {
+  targetDurationMs: 'tempo',
+  tempoPercent: 'tempo',
+  semitones: 'key',
+  pitchPercent: 'key',
+};
+
+/** A field can commit as its tab closes. An entry that is not on screen does not count. */
+export function selectInvalidEntry({
+  editor,
+  editorView,
+}: RootState): InvalidEntry | null {
+  const entry = editor.invalidEntry;
+  return entry && FIELD_TABS[entry.field] === editorView.selectedTab
+    ? entry
+    : null;
+}
+
 export function selectCanExport(state: RootState): boolean {
   return (
-    state.editor.invalidEntry === null && state.editor.audio.status !== 'failed'
+    selectInvalidEntry(state) === null && state.editor.audio.status !== 'failed'
   );
 }
 
@@ -72,6 +93,8 @@ export const selectTimeMap = createSelector(
     draftPoints
       ? createCurvedTimeMap(draftPoints, getExactDurationMs(project))
       : createTimeMap(project, settings, isPro),
+  // An edit that leaves the timing as it is must not redraw the waveform.
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areEqual } },
 );
 
 /** Result time. Null while the loop is off. */

@@ -18,6 +18,10 @@ export function pausePlayback(): AppThunk {
   return (_, __, { player }) => player.pause();
 }
 
+export function seekToSourceMs(sourceMs: number): AppThunk {
+  return (_, __, { player }) => player.seek(sourceMs);
+}
+
 export function seekToResultMs(resultMs: number): AppThunk {
   return (_, getState, { player }) =>
     player.seek(mapToSourceMs(selectTimeMap(getState()), resultMs));

@@ -183,7 +183,3 @@ export function fitDraftToTarget(): AppThunk {
     }
   };
 }
-
-export function seekToSourceMs(sourceMs: number): AppThunk {
-  return (_, __, { player }) => player.seek(sourceMs);
-}

@@ -8,8 +8,8 @@ const TEXT_FONT = 'Spectral-Regular';
 const MONO_FONT = 'IBMPlexMono-Regular';
 
 export const TEXT_STYLES = {
-  display: { fontFamily: SERIF_FONT, fontSize: 60, lineHeight: 64 },
-  headline: { fontFamily: SERIF_FONT, fontSize: 38, lineHeight: 44 },
+  display: { fontFamily: SERIF_FONT, fontSize: 60, lineHeight: 72 },
+  headline: { fontFamily: SERIF_FONT, fontSize: 38, lineHeight: 46 },
   title: { fontFamily: SERIF_FONT, fontSize: 26, lineHeight: 32 },
   heading: { fontFamily: SERIF_FONT, fontSize: 20, lineHeight: 26 },
   body: { fontFamily: TEXT_FONT, fontSize: 15, lineHeight: 22 },

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { BackButton, TopBar } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/routes';
 import { editRedone, editUndone } from '../../store/editorActions';
@@ -11,6 +10,7 @@ import {
 } from '../../store/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme';
+import { HistoryButtons } from './HistoryButtons';
 
 export function EditorTopBar({ onExport }: { onExport(): void }) {
   const dispatch = useAppDispatch();
@@ -24,17 +24,11 @@ export function EditorTopBar({ onExport }: { onExport(): void }) {
         <BackButton destination="Library" onPress={() => navigation.goBack()} />
       }
     >
-      <IconButton
-        icon="undo"
-        label="Undo"
-        disabled={!canUndo}
-        onPress={() => dispatch(editUndone())}
-      />
-      <IconButton
-        icon="redo"
-        label="Redo"
-        disabled={!canRedo}
-        onPress={() => dispatch(editRedone())}
+      <HistoryButtons
+        canUndo={canUndo}
+        canRedo={canRedo}
+        onUndo={() => dispatch(editUndone())}
+        onRedo={() => dispatch(editRedone())}
       />
       <Button
         label="Export"

@@ -39,7 +39,7 @@ const TAB_PANELS = { tempo: TempoTab, key: KeyTab, advanced: AdvancedTab };
 /** The waveform takes the height that the rest of the screen leaves, within these limits. */
 const MIN_WAVEFORM_HEIGHT = 104;
 const MAX_WAVEFORM_HEIGHT = 210;
-const OTHER_CONTENT_HEIGHT = 690;
+const OTHER_CONTENT_HEIGHT = 706;
 /** The transport is this child of the scroll view, and stays in reach while the rest scrolls. */
 const STICKY_CHILD_INDICES = [2];
 /** Keeps a field's error message above the keyboard too. */

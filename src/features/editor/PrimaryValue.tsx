@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { SPACING } from '../../theme';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { RULER_HEIGHT } from './rulerDrawing';
 
 interface PrimaryValueProps {
@@ -23,6 +23,7 @@ export function PrimaryValue({
   ruler,
   errorMessage,
 }: PrimaryValueProps) {
+  useAnnouncement(errorMessage);
   return (
     <View>
       <AppText
@@ -39,13 +40,7 @@ export function PrimaryValue({
       </View>
       <View style={styles.rulerRow}>
         {errorMessage ? (
-          <AppText
-            variant="body"
-            color="error"
-            role="alert"
-            aria-live="polite"
-            isCentered
-          >
+          <AppText variant="body" color="error" role="alert" isCentered>
             {errorMessage}
           </AppText>
         ) : (
@@ -58,14 +53,12 @@ export function PrimaryValue({
 
 const styles = StyleSheet.create({
   valueRow: {
-    marginTop: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
   rulerRow: {
     minHeight: RULER_HEIGHT,
-    marginTop: SPACING.xs,
     justifyContent: 'center',
   },
 });

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { useLatestRef } from '../../components/useLatestRef';
 import { formatDurationChange } from '../../core/duration';
 import { formatKeyShift } from '../../core/pitch';
 import { normalizeTitle, truncateTitle } from '../../core/title';
@@ -53,6 +54,15 @@ export function ProjectHeading() {
     }
   }
 
+  // An input that is removed while focused receives no blur event.
+  const finishRenamingRef = useLatestRef(finishRenaming);
+  useEffect(
+    () => () => {
+      void finishRenamingRef.current();
+    },
+    [finishRenamingRef],
+  );
+
   return (
     <View style={styles.heading}>
       {typedTitle === null ? (
@@ -79,9 +89,9 @@ export function ProjectHeading() {
           style={styles.titleInput}
         />
       )}
-      <AppText variant="label" style={styles.summary}>
-        {summary}
-      </AppText>
+      <View style={styles.summary}>
+        <AppText variant="label">{summary}</AppText>
+      </View>
     </View>
   );
 }

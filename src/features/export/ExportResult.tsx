@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SheetActions } from '../../components/SheetMessage';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { TextButton } from '../../components/TextButton';
 import { formatPreciseDuration } from '../../core/duration';
 import type { ExportRecord } from '../../core/exportRecord';
@@ -14,9 +15,10 @@ import { useSendExport } from './useSendExport';
 export function ExportResult({ record }: { record: ExportRecord }) {
   const dispatch = useAppDispatch();
   const send = useSendExport(record);
+  useAnnouncement(`${record.fileName} is ready.`);
   return (
     <>
-      <View accessible aria-live="polite" style={styles.details}>
+      <View accessible style={styles.details}>
         <AppText variant="display">
           {formatPreciseDuration(record.durationMs)}
         </AppText>

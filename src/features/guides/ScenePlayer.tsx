@@ -51,10 +51,12 @@ export function ScenePlayer({
   );
 
   return (
-    <View onLayout={handleLayout} style={styles.player}>
-      <Canvas style={{ width, height: SCENE_HEIGHT * scale }}>
-        <Picture picture={frame} />
-      </Canvas>
+    <View style={styles.player}>
+      <View onLayout={handleLayout} style={styles.scene}>
+        <Canvas style={{ width, height: SCENE_HEIGHT * scale }}>
+          <Picture picture={frame} />
+        </Canvas>
+      </View>
       <View style={styles.caption}>
         <AppText variant="body" isCentered>
           {caption}
@@ -66,7 +68,6 @@ export function ScenePlayer({
           label={isPlaying ? 'Pause animation' : 'Play animation'}
           size={24}
           onPress={isPlaying ? pause : play}
-          style={styles.playButton}
         />
         <Scrubber
           seconds={seconds}
@@ -79,22 +80,20 @@ export function ScenePlayer({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  // The frame tells the drawn controls from real ones.
   player: {
-    paddingTop: SPACING.md,
     marginBottom: SPACING.sm,
-    borderTopWidth: LINE_WIDTH,
-    borderBottomWidth: LINE_WIDTH,
-    borderColor: colors.border,
+    borderWidth: LINE_WIDTH,
+    borderColor: colors.divider,
   },
+  scene: { margin: SPACING.md },
   // Two lines are reserved, so that the controls stay still when the caption changes.
   caption: {
     minHeight: 2 * TEXT_STYLES.body.lineHeight + 2 * SPACING.sm,
-    marginTop: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     justifyContent: 'center',
     backgroundColor: colors.surface,
   },
-  controls: { flexDirection: 'row', paddingVertical: SPACING.xs },
-  playButton: { alignItems: 'flex-start' },
+  controls: { flexDirection: 'row', paddingRight: SPACING.md },
 }));

@@ -6,7 +6,10 @@ import { TextButton } from '../../components/TextButton';
 import { Toggle } from '../../components/Toggle';
 import { MAX_SEMITONES } from '../../core/pitch';
 import { settingsEdited } from '../../store/editorActions';
-import { selectSettings } from '../../store/editorSelectors';
+import {
+  selectInvalidEntry,
+  selectSettings,
+} from '../../store/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   changeSemitones,
@@ -24,7 +27,7 @@ const FINE_STEP_SEMITONES = 0.1;
 export function KeyTab() {
   const dispatch = useAppDispatch();
   const { semitones, preserveFormants } = useAppSelector(selectSettings);
-  const invalidEntry = useAppSelector(state => state.editor.invalidEntry);
+  const invalidEntry = useAppSelector(selectInvalidEntry);
   const display = getKeyDisplay(semitones, invalidEntry);
   const isInvalid = display.errorMessage !== null;
   const isLowest = semitones <= -MAX_SEMITONES;

@@ -54,7 +54,10 @@ export function getKeyDisplay(
   }
 
   return {
-    label: `Semitones · ${describeInterval(semitones)}`,
+    // A second line would move the steppers under a finger, so a long name goes without the prefix.
+    label: Number.isInteger(semitones)
+      ? `Semitones · ${describeInterval(semitones)}`
+      : describeInterval(semitones),
     semitonesText: formatSignedTenths(semitones),
     percentText: formatPitchPercent(convertSemitonesToPercent(semitones)),
     errorMessage: null,

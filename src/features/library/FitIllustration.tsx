@@ -10,6 +10,7 @@ import {
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { createBarsPath } from '../../components/drawing';
+import { createIllustrationPeaks } from '../../components/illustrationPeaks';
 import { LINE_WIDTH, useCanvasFont, useColors } from '../../theme';
 
 const WIDTH = 282;
@@ -21,27 +22,7 @@ const SOURCE_END_X = SOURCE.x + SOURCE.width;
 const RESULT_END_X = RESULT.x + RESULT.width;
 const FINAL_BAR_WIDTH = 3;
 
-/** The centre, half-width and height of each musical phrase, as fractions. */
-const PHRASES = [
-  [0.11, 0.14, 0.62],
-  [0.46, 0.1, 0.45],
-  [0.65, 0.09, 0.8],
-  [0.85, 0.09, 0.42],
-];
-
-function getBarHeight(index: number): number {
-  const position = index / BAR_COUNT;
-  const envelope = PHRASES.reduce(
-    (sum, [center, spread, height]) =>
-      sum + height * Math.exp(-(((position - center) / spread) ** 2)),
-    0,
-  );
-  return envelope * (0.86 + 0.14 * Math.sin(index * 2.4));
-}
-
-const PEAKS = Array.from({ length: BAR_COUNT }, (_, index) =>
-  getBarHeight(index),
-);
+const PEAKS = createIllustrationPeaks(BAR_COUNT);
 
 /** A track above the same track fitted to a shorter time. */
 export function FitIllustration() {

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/TextField';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Project } from '../../core/project';
 import {
   MAX_TITLE_LENGTH,
@@ -24,6 +26,13 @@ export function RenameProjectDialog({
   const [text, setText] = useState(project.title);
   const [hasFailed, setHasFailed] = useState(false);
   const title = normalizeTitle(text);
+  const inputRef = useRef<TextInput>(null);
+  const isError = hasFailed || title === null;
+  const note =
+    hasFailed && title !== null
+      ? 'The title could not be saved. Free some space and try again.'
+      : LENGTH_RULE;
+  useAnnouncement(isError ? note : null);
 
   async function saveTitle() {
     if (title === null) {
@@ -47,24 +56,19 @@ export function RenameProjectDialog({
       isConfirmDisabled={title === null}
       onConfirm={saveTitle}
       onCancel={onClose}
+      onShow={() => inputRef.current?.focus()}
     >
       <TextField
         label="Title"
         value={text}
         isInvalid={title === null}
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         onChangeText={typed => setText(truncateTitle(typed))}
         onSubmitEditing={saveTitle}
       />
-      <AppText
-        variant="caption"
-        aria-live="polite"
-        color={hasFailed || title === null ? 'error' : undefined}
-      >
-        {hasFailed && title !== null
-          ? 'The title could not be saved. Free some space and try again.'
-          : LENGTH_RULE}
+      <AppText variant="caption" color={isError ? 'error' : undefined}>
+        {note}
       </AppText>
     </Dialog>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FormRow, FormSection } from '../../components/FormSection';
+import { createIllustrationPeaks } from '../../components/illustrationPeaks';
 import { clamp } from '../../core/clamp';
 import { MAX_POINT_COUNT } from '../../core/speedMap';
 import { SPACING } from '../../theme';
@@ -29,22 +30,7 @@ const MIN_ILLUSTRATION_HEIGHT = 56;
 const MAX_ILLUSTRATION_HEIGHT = 150;
 const OTHER_CONTENT_HEIGHT = 710;
 const ILLUSTRATION_POINT_RADIUS = 5.5;
-const BAR_COUNT = 104;
-/** Each phrase of the illustration's waveform is a bell curve over the width, from 0 to 1. */
-const PHRASES = [
-  { center: 0.15, spread: 0.12, level: 0.55 },
-  { center: 0.48, spread: 0.09, level: 0.4 },
-  { center: 0.65, spread: 0.06, level: 0.8 },
-  { center: 0.8, spread: 0.1, level: 0.35 },
-];
-const ILLUSTRATION_PEAKS = Array.from({ length: BAR_COUNT }, (_, index) => {
-  const envelope = PHRASES.reduce(
-    (sum, { center, spread, level }) =>
-      sum + level * Math.exp(-(((index / BAR_COUNT - center) / spread) ** 2)),
-    0.04,
-  );
-  return envelope * (0.8 + 0.2 * Math.sin(index * 2.4));
-});
+const ILLUSTRATION_PEAKS = createIllustrationPeaks(104);
 
 export function ProBenefits({ headline }: { headline: string }) {
   const { height } = useWindowDimensions();

@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme';
 import { formatPrice } from './formatPrice';
@@ -15,12 +15,7 @@ export function PurchaseActions() {
   const restoration = useRestorePurchases();
   const isRestoring = restoration.status === 'restoring';
   const message = restoration.message ?? purchase.message;
-
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message.text);
-    }
-  }, [message]);
+  useAnnouncement(message?.text);
 
   function runAction() {
     restoration.clearMessage();

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DurationField } from '../../components/DurationField';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatDuration } from '../../core/duration';
 import { getExactDurationMs } from '../../core/project';
 import {
@@ -33,6 +34,8 @@ export function FitToTarget() {
   );
   const isInvalid = !isTargetInRange(durationMs, targetMs);
   const { minMs, maxMs } = getTargetRange(durationMs);
+  const errorMessage = `This map can last between ${formatDuration(minMs)} and ${formatDuration(maxMs)}.`;
+  useAnnouncement(isInvalid ? errorMessage : null);
 
   return (
     <View style={styles.container}>
@@ -59,14 +62,8 @@ export function FitToTarget() {
         </View>
       </View>
       {isInvalid && (
-        <AppText
-          variant="caption"
-          color="error"
-          role="alert"
-          aria-live="polite"
-          isCentered
-        >
-          {`This map can last between ${formatDuration(minMs)} and ${formatDuration(maxMs)}.`}
+        <AppText variant="caption" color="error" role="alert" isCentered>
+          {errorMessage}
         </AppText>
       )}
     </View>

@@ -9,6 +9,7 @@ import type { SpeedMap } from '../../core/speedMap';
 import { selectPlaybackSettings } from '../../store/editorSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { useCanvasFont, useColors } from '../../theme';
+import { useWaveformPyramid } from '../waveform/useWaveformPyramid';
 import { drawCurve, drawPoints } from './curveDrawing';
 import { drawAxes, drawSelectedPoint, drawTrack } from './graphDrawing';
 import { getTimeX, isVisibleX, type CanvasSize, type Plot } from './plot';
@@ -32,12 +33,12 @@ export function GraphCanvas({
 }: GraphCanvasProps) {
   const colors = useColors();
   const font = useCanvasFont();
-  const pyramid = useAppSelector(state => state.editor.waveform);
+  const pyramid = useWaveformPyramid();
   const loop = useAppSelector(state => selectPlaybackSettings(state).loop);
 
   const background = useDerivedValue(() =>
     createPicture(canvas => {
-      drawTrack(canvas, plot.value, pyramid, loop, colors);
+      drawTrack(canvas, plot.value, pyramid.value, loop, colors);
       drawAxes(canvas, plot.value, font, colors);
     }),
   );

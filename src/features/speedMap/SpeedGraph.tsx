@@ -1,8 +1,5 @@
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  useSimultaneousGestures,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { getAdjustableProps } from '../../components/adjustable';
 import { AppText } from '../../components/AppText';
@@ -25,10 +22,7 @@ import {
   SPACING,
 } from '../../theme';
 import type { Playhead } from '../transport/usePlayhead';
-import {
-  useViewportGesture,
-  type ViewportControl,
-} from '../waveform/useViewport';
+import type { ViewportControl } from '../waveform/useViewport';
 import { GraphCanvas } from './GraphCanvas';
 import { createGraphPlot, getSpeedY } from './plot';
 import { useGraphGesture } from './useGraphGesture';
@@ -62,14 +56,11 @@ export function SpeedGraph({
   const plot = useDerivedValue(() =>
     createGraphPlot({ width, height }, sourceDurationMs, viewport.value),
   );
-  const { gesture: editGesture, shownPoints } = useGraphGesture(
+  const { gesture, shownPoints } = useGraphGesture(
     plot,
-    viewport,
+    viewportControl,
     playhead,
-  );
-  const gesture = useSimultaneousGestures(
-    editGesture,
-    useViewportGesture(viewportControl, width),
+    width,
   );
 
   const { id, sourceTimeMs, speedPercent } = points[selectedIndex];

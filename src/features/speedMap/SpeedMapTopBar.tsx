@@ -10,6 +10,7 @@ import {
 } from '../../store/speedMapDraft';
 import { redoDraftEdit, undoDraftEdit } from '../../store/speedMapThunks';
 import { SPACING } from '../../theme';
+import { HistoryButtons } from '../editor/HistoryButtons';
 
 interface SpeedMapTopBarProps {
   isZoomed: boolean;
@@ -36,17 +37,11 @@ export function SpeedMapTopBar({
         label={isZoomed ? 'Show whole track' : 'Zoom to point'}
         onPress={onToggleZoom}
       />
-      <IconButton
-        icon="undo"
-        label="Undo"
-        disabled={!canUndo}
-        onPress={() => dispatch(undoDraftEdit())}
-      />
-      <IconButton
-        icon="redo"
-        label="Redo"
-        disabled={!canRedo}
-        onPress={() => dispatch(redoDraftEdit())}
+      <HistoryButtons
+        canUndo={canUndo}
+        canRedo={canRedo}
+        onUndo={() => dispatch(undoDraftEdit())}
+        onRedo={() => dispatch(redoDraftEdit())}
       />
       <Button label="Done" isCompact onPress={onDone} style={styles.done} />
     </TopBar>

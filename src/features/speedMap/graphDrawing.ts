@@ -1,18 +1,14 @@
 import { ClipOp, type SkCanvas, type SkFont } from '@shopify/react-native-skia';
-import {
-  createBarsPath,
-  createFillPaint,
-  getBarCount,
-  getTextWidth,
-} from '../../components/drawing';
+import { createFillPaint, getTextWidth } from '../../components/drawing';
 import { clamp } from '../../core/clamp';
 import { formatDuration } from '../../core/duration';
 import type { LoopRegion } from '../../core/loop';
 import { formatTempoPercent } from '../../core/tempo';
-import type { SpeedPoint } from '../../core/timeMap';
-import { getSpanPeak, type WaveformPyramid } from '../../core/waveform';
+import { createFlatTimeMap, type SpeedPoint } from '../../core/timeMap';
+import type { WaveformPyramid } from '../../core/waveform';
 import type { Colors } from '../../theme';
 import { drawTimeAxis } from '../waveform/timeAxis';
+import { createVisibleBars } from '../waveform/visibleBars';
 import {
   getCanvasPosition,
   getSpeedY,
@@ -53,28 +49,17 @@ export function drawTrack(
       createFillPaint(colors.surface),
     );
   }
-  if (pyramid) {
-    const barCount = getBarCount(width);
-    const barMs = (viewport.span * durationMs) / barCount;
-    const firstMs = Math.floor((viewport.start * durationMs) / barMs) * barMs;
-    const peaks = Array.from({ length: barCount + 1 }, (_, index) =>
-      getSpanPeak(
-        pyramid,
-        firstMs + index * barMs,
-        firstMs + (index + 1) * barMs,
-      ),
-    );
-    const top = getSpeedY(plot, 100 + BAR_REACH_PERCENT);
-    canvas.drawPath(
-      createBarsPath(peaks, {
-        x: getTimeX(plot, firstMs),
-        y: top,
-        width: (width * (barCount + 1)) / barCount,
-        height: getSpeedY(plot, 100 - BAR_REACH_PERCENT) - top,
-      }),
-      createFillPaint(colors.divider),
-    );
-  }
+  const top = getSpeedY(plot, 100 + BAR_REACH_PERCENT);
+  const bottom = getSpeedY(plot, 100 - BAR_REACH_PERCENT);
+  canvas.drawPath(
+    createVisibleBars(
+      pyramid,
+      createFlatTimeMap(durationMs, durationMs),
+      viewport,
+      { x, y: top, width, height: bottom - top },
+    ),
+    createFillPaint(colors.divider),
+  );
   canvas.restore();
 }
 

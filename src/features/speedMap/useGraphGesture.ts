@@ -3,16 +3,20 @@ import {
   useExclusiveGestures,
   useLongPressGesture,
   usePanGesture,
+  useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import type { DerivedValue, SharedValue } from 'react-native-reanimated';
+import type { DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { HORIZONTAL_DRAG_OFFSETS } from '../../components/useDragReporter';
-import { panViewport, type Viewport } from '../../core/viewport';
+import { panViewport } from '../../core/viewport';
 import { useAppDispatch } from '../../store/hooks';
 import { pointSelected } from '../../store/speedMapDraft';
-import { seekToSourceMs } from '../../store/speedMapThunks';
 import type { Playhead } from '../transport/usePlayhead';
+import {
+  useViewportGesture,
+  type ViewportControl,
+} from '../waveform/useViewport';
 import {
   findTouchedPoint,
   getPointPosition,
@@ -32,20 +36,17 @@ const LONG_PRESS_MS = 600;
  */
 export function useGraphGesture(
   plot: DerivedValue<Plot>,
-  viewport: SharedValue<Viewport>,
-  { sourceMs, isScrubbing }: Playhead,
+  viewportControl: ViewportControl,
+  { seek, scrubTo, finishScrub }: Playhead,
+  width: number,
 ) {
+  const { viewport } = viewportControl;
   const dispatch = useAppDispatch();
   const { addPointAt, deletePoint } = usePointActions();
   const { gesture: pointDrag, shownPoints } = usePointDrag(plot);
 
   function selectPoint(id: string) {
     dispatch(pointSelected(id));
-  }
-
-  function seek(timeMs: number) {
-    dispatch(seekToSourceMs(timeMs));
-    isScrubbing.value = false;
   }
 
   const tap = useTapGesture({
@@ -56,7 +57,7 @@ export function useGraphGesture(
       if (point) {
         scheduleOnRN(selectPoint, point.id);
       } else if (touch.y > plot.value.y + plot.value.height) {
-        scheduleOnRN(seek, getTimeAtX(plot.value, touch.x));
+        seek(getTimeAtX(plot.value, touch.x));
       } else {
         scheduleOnRN(addPointAt, getPointPosition(plot.value, touch));
       }
@@ -86,17 +87,15 @@ export function useGraphGesture(
           changeX / plot.value.width,
         );
       } else {
-        isScrubbing.value = true;
-        sourceMs.value = getTimeAtX(plot.value, x);
+        scrubTo(getTimeAtX(plot.value, x));
       }
     },
-    onDeactivate: () => {
-      if (isScrubbing.value) {
-        scheduleOnRN(seek, sourceMs.value);
-      }
-    },
+    onDeactivate: event => finishScrub(event.canceled),
   });
 
-  const drag = useExclusiveGestures(pointDrag, backgroundDrag);
+  const drag = useSimultaneousGestures(
+    useExclusiveGestures(pointDrag, backgroundDrag),
+    useViewportGesture(viewportControl, width),
+  );
   return { gesture: useCompetingGestures(drag, longPress, tap), shownPoints };
 }

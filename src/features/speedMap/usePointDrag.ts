@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import {
   GestureStateManager,
   usePanGesture,
@@ -50,6 +51,8 @@ export function usePointDrag(plot: DerivedValue<Plot>) {
   }, [points, shownPoints, isDragging]);
 
   function selectPoint(id: string) {
+    // A focused field would keep showing its typed text during the drag.
+    Keyboard.dismiss();
     dispatch(pointSelected(id));
   }
 

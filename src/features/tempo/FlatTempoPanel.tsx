@@ -12,7 +12,11 @@ import {
   MAX_TEMPO_PERCENT,
   MIN_TEMPO_PERCENT,
 } from '../../core/tempo';
-import { selectOpenProject, selectSettings } from '../../store/editorSelectors';
+import {
+  selectInvalidEntry,
+  selectOpenProject,
+  selectSettings,
+} from '../../store/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   changeTargetDuration,
@@ -30,7 +34,7 @@ export function FlatTempoPanel() {
   const dispatch = useAppDispatch();
   const project = useAppSelector(selectOpenProject);
   const settings = useAppSelector(selectSettings);
-  const invalidEntry = useAppSelector(state => state.editor.invalidEntry);
+  const invalidEntry = useAppSelector(selectInvalidEntry);
   const display = getTempoDisplay(project, settings, invalidEntry);
   const isInvalid = display.errorMessage !== null;
   const isUntouched =

@@ -1,9 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useSimultaneousGestures,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import {
   useAnimatedReaction,
   useDerivedValue,
@@ -21,8 +18,8 @@ import { seekToResultMs } from '../../store/playback';
 import { PAGE_MARGIN } from '../../theme';
 import { LoopHandle } from '../loop/LoopHandle';
 import type { Playhead } from '../transport/usePlayhead';
-import { useSeekGesture } from './useSeekGesture';
-import { useViewportGesture, type ViewportControl } from './useViewport';
+import type { ViewportControl } from './useViewport';
+import { useWaveformGesture } from './useWaveformGesture';
 import { BARS_TOP, getBarsHeight, WaveformCanvas } from './WaveformCanvas';
 
 const ACCESSIBLE_SEEK_STEP_MS = 5000;
@@ -41,7 +38,6 @@ export function Waveform({
   onSelectLoopEdge,
 }: WaveformProps) {
   const dispatch = useAppDispatch();
-  const pyramid = useAppSelector(state => state.editor.waveform);
   const resyncSourceMs = useAppSelector(
     state => state.editor.playback.sourceMs,
   );
@@ -82,10 +78,7 @@ export function Waveform({
     },
   );
 
-  const gesture = useSimultaneousGestures(
-    useSeekGesture(playhead, viewport, timeMap, width),
-    useViewportGesture(viewportControl, width),
-  );
+  const gesture = useWaveformGesture(playhead, viewportControl, timeMap, width);
 
   return (
     <View style={styles.container}>
@@ -104,7 +97,6 @@ export function Waveform({
           )}
         >
           <WaveformCanvas
-            pyramid={pyramid}
             timeMap={timeMap}
             viewport={viewport}
             playheadResultMs={playheadResultMs}

@@ -7,13 +7,13 @@ import {
   Rect,
 } from '@shopify/react-native-skia';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { createBarsPath, getBarCount } from '../../components/drawing';
 import type { LoopRegion } from '../../core/loop';
-import { mapToSourceMs, type TimeMap } from '../../core/timeMap';
+import type { TimeMap } from '../../core/timeMap';
 import { mapTimeToX, type Viewport } from '../../core/viewport';
-import { getSpanPeak, type WaveformPyramid } from '../../core/waveform';
 import { useCanvasFont, useColors } from '../../theme';
 import { drawTimeAxis, TIME_AXIS_HEIGHT } from './timeAxis';
+import { useWaveformPyramid } from './useWaveformPyramid';
+import { createVisibleBars } from './visibleBars';
 
 /** Room above the bars for the playhead's marker. */
 export const BARS_TOP = 10;
@@ -28,7 +28,6 @@ export function getBarsHeight(waveformHeight: number): number {
 }
 
 interface WaveformCanvasProps {
-  pyramid: WaveformPyramid | null;
   timeMap: TimeMap;
   viewport: DerivedValue<Viewport>;
   playheadResultMs: DerivedValue<number>;
@@ -38,7 +37,6 @@ interface WaveformCanvasProps {
 }
 
 export function WaveformCanvas({
-  pyramid,
   timeMap,
   viewport,
   playheadResultMs,
@@ -48,39 +46,19 @@ export function WaveformCanvas({
 }: WaveformCanvasProps) {
   const colors = useColors();
   const font = useCanvasFont();
+  const pyramid = useWaveformPyramid();
   const durationMs = timeMap.resultDurationMs;
   const barsHeight = getBarsHeight(height);
   const axisTop = height - TIME_AXIS_HEIGHT;
 
-  const bars = useDerivedValue(() => {
-    // Bars lie on a grid that is fixed in time, so that panning slides them instead of reshaping them.
-    const barCount = getBarCount(width);
-    const barDurationMs = (viewport.value.span * durationMs) / barCount;
-    const firstIndex = Math.floor(
-      (viewport.value.start * durationMs) / barDurationMs,
-    );
-    const peaks = Array.from({ length: barCount + 1 }, (_, offset) => {
-      const startMs = (firstIndex + offset) * barDurationMs;
-      return pyramid
-        ? getSpanPeak(
-            pyramid,
-            mapToSourceMs(timeMap, startMs),
-            mapToSourceMs(timeMap, startMs + barDurationMs),
-          )
-        : 0;
-    });
-    return createBarsPath(peaks, {
-      x: mapTimeToX(
-        viewport.value,
-        firstIndex * barDurationMs,
-        durationMs,
-        width,
-      ),
+  const bars = useDerivedValue(() =>
+    createVisibleBars(pyramid.value, timeMap, viewport.value, {
+      x: 0,
       y: BARS_TOP + BARS_INSET,
-      width: (width * (barCount + 1)) / barCount,
+      width,
       height: barsHeight - 2 * BARS_INSET,
-    });
-  });
+    }),
+  );
 
   const axis = useDerivedValue(() =>
     createPicture(canvas =>

@@ -146,6 +146,14 @@ describe('title', () => {
     expect(screen.getByText('Finale')).toBeOnTheScreen();
   });
 
+  test('a typed title is saved when the Editor closes without a blur event', async () => {
+    await renderEditor(PROJECT);
+    await pressButton(/^Rename/);
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Finale');
+    await pressButton('Back to Library');
+    expect(await screen.findByText('Finale')).toBeOnTheScreen();
+  });
+
   test('a blank title reverts', async () => {
     await renderEditor(PROJECT);
     await renameTo('  ');
@@ -162,6 +170,34 @@ describe('playback', () => {
     adjustSlider('Playback position', 'increment');
     await waitFor(() =>
       expect(screen.getByTestId('position')).toHaveTextContent('5.0 s'),
+    );
+  });
+
+  test('a tap on the waveform seeks', async () => {
+    await renderEditor(PROJECT);
+    await screen.findByRole('button', { name: 'Play', disabled: false });
+    const tap = createGestureController('waveform-tap');
+    tap.begin();
+    tap.activate({ x: 10_000 });
+    tap.end();
+    await waitFor(() =>
+      expect(screen.getByTestId('position')).toHaveTextContent('1:20'),
+    );
+  });
+
+  test('a drag that a pinch cancels does not seek', async () => {
+    await renderEditor(PROJECT);
+    await screen.findByRole('button', { name: 'Play', disabled: false });
+    const drag = createGestureController('waveform-drag');
+    drag.begin({ x: 0 });
+    drag.activate({ x: 0 });
+    drag.update({ x: 10_000 });
+    await waitFor(() =>
+      expect(screen.getByTestId('position')).toHaveTextContent('1:20'),
+    );
+    drag.cancel();
+    await waitFor(() =>
+      expect(screen.getByTestId('position')).toHaveTextContent(/^0.0 s$/),
     );
   });
 

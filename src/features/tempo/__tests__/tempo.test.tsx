@@ -13,6 +13,7 @@ import {
   pressButton,
   renderEditor,
   restartApp,
+  selectTab,
 } from '../../../../dev/testing/renderApp';
 
 const ONE_MINUTE = { durationMs: 60_000, keyEstimate: 'inconclusive' };
@@ -42,6 +43,14 @@ test('a valid target after an invalid one enables Export again', async () => {
   await renderEditor(ONE_MINUTE);
   await enterTargetDuration('0', '20');
   await enterTargetDuration('0', '45');
+  expect(screen.getByRole('button', { name: 'Export' })).toBeEnabled();
+});
+
+test('an out-of-range entry that commits as its tab closes leaves Export enabled', async () => {
+  await renderEditor(ONE_MINUTE);
+  fireEvent.changeText(screen.getByLabelText('Tempo percentage'), '900');
+  await selectTab('Key');
+  await screen.findByLabelText('Semitones');
   expect(screen.getByRole('button', { name: 'Export' })).toBeEnabled();
 });
 

@@ -1,48 +1,40 @@
 import {
   useCompetingGestures,
   usePanGesture,
+  useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useSharedValue } from 'react-native-reanimated';
 import { HORIZONTAL_DRAG_OFFSETS } from '../../components/useDragReporter';
 import { mapToResultMs, mapToSourceMs, type TimeMap } from '../../core/timeMap';
-import {
-  mapTimeToX,
-  mapXToTime,
-  panViewport,
-  type Viewport,
-} from '../../core/viewport';
-import { useAppDispatch } from '../../store/hooks';
-import { seekToResultMs } from '../../store/playback';
+import { mapTimeToX, mapXToTime, panViewport } from '../../core/viewport';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import type { Playhead } from '../transport/usePlayhead';
+import { useViewportGesture, type ViewportControl } from './useViewport';
 
 /** A tap seeks. A drag moves the playhead, or pans a zoomed view when it starts away from the playhead. */
-export function useSeekGesture(
-  { sourceMs, isScrubbing }: Playhead,
-  viewport: SharedValue<Viewport>,
+export function useWaveformGesture(
+  { sourceMs, seek, scrubTo, finishScrub }: Playhead,
+  viewportControl: ViewportControl,
   timeMap: TimeMap,
   width: number,
 ) {
-  const dispatch = useAppDispatch();
+  const { viewport } = viewportControl;
   const isPanningView = useSharedValue(false);
   const durationMs = timeMap.resultDurationMs;
 
-  function seek(resultMs: number) {
-    dispatch(seekToResultMs(resultMs));
-    isScrubbing.value = false;
+  function getSourceMsAt(x: number) {
+    'worklet';
+    return mapToSourceMs(
+      timeMap,
+      mapXToTime(viewport.value, x, durationMs, width),
+    );
   }
 
   const tap = useTapGesture({
     testID: 'waveform-tap',
     maxDistance: MIN_TOUCH_SIZE / 4,
-    onActivate: event => {
-      scheduleOnRN(
-        seek,
-        mapXToTime(viewport.value, event.x, durationMs, width),
-      );
-    },
+    onActivate: event => seek(getSourceMsAt(event.x)),
   });
 
   const drag = usePanGesture({
@@ -65,19 +57,15 @@ export function useSeekGesture(
       if (isPanningView.value) {
         viewport.value = panViewport(viewport.value, event.changeX / width);
       } else {
-        isScrubbing.value = true;
-        sourceMs.value = mapToSourceMs(
-          timeMap,
-          mapXToTime(viewport.value, event.x, durationMs, width),
-        );
+        scrubTo(getSourceMsAt(event.x));
       }
     },
-    onDeactivate: () => {
-      if (isScrubbing.value) {
-        scheduleOnRN(seek, mapToResultMs(timeMap, sourceMs.value));
-      }
-    },
+    onDeactivate: event => finishScrub(event.canceled),
   });
 
-  return useCompetingGestures(drag, tap);
+  // Android counts a quick pinch as a tap too, so the two compete.
+  return useCompetingGestures(
+    useSimultaneousGestures(drag, useViewportGesture(viewportControl, width)),
+    tap,
+  );
 }
