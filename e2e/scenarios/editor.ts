@@ -40,7 +40,56 @@ function createScenario(name, project, tab, act = async _page => {}) {
   };
 }
 
+/** `prepare` runs in the page, before the project is opened. */
+function createOpeningScenario(name, prepare, expectedText) {
+  return {
+    name,
+    projects: [{ ...SAMPLE_PROJECT, durationMs: 20_000 }],
+    async setUp(page) {
+      await page.evaluate(prepare);
+      await page.getByText(SAMPLE_PROJECT.title).click();
+      await page.getByText(expectedText).waitFor();
+    },
+  };
+}
+
 export const scenarios = [
+  createOpeningScenario(
+    'editor-rebuilding',
+    async () => {
+      const { files, transcoder } = window.previewServices;
+      transcoder.holdNextJob('decodeToPcm');
+      await files.removePath(files.cacheDirectory);
+    },
+    /Preparing audio · [1-9]/,
+  ),
+  createOpeningScenario(
+    'editor-storage-full',
+    async () => {
+      const { files, transcoder } = window.previewServices;
+      transcoder.failNextJob('decodeToPcm', 'storage_full');
+      await files.removePath(files.cacheDirectory);
+    },
+    'Storage is full',
+  ),
+  createOpeningScenario(
+    'editor-audio-missing',
+    async () => {
+      const { files } = window.previewServices;
+      await files.removePath(files.cacheDirectory);
+      await files.removePath(files.documentsDirectory);
+    },
+    'The audio is missing',
+  ),
+  createOpeningScenario(
+    'error-screen',
+    () => {
+      window.previewServices.system.onForegroundChange = () => {
+        throw new Error('injected failure');
+      };
+    },
+    'Something went wrong',
+  ),
   createScenario('tempo', { ...SAMPLE_PROJECT, settings: FITTED }, 'Tempo'),
   createScenario(
     'tempo-untouched-short',
