@@ -5,6 +5,7 @@
 #include <cmath>
 #include <numbers>
 
+#include "common/SampleRate.h"
 #include "stage/PffftPrefix.h"
 // The prefix header must precede the library's header.
 #include <audioapi/libs/pffft/pffft.h>
@@ -12,7 +13,6 @@
 namespace giusto {
 namespace {
 
-constexpr double kSampleRateHz = 44100;
 constexpr double kFftBinWidthHz = kSampleRateHz / ChromaExtractor::kWindowFrameCount;
 constexpr double kMiddleCHz = 261.6255653;
 

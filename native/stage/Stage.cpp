@@ -1,8 +1,8 @@
 #include "stage/Stage.h"
 
 #include <algorithm>
-#include <cmath>
 
+#include "common/SamplePeak.h"
 #include "stage/Resampler.h"
 #include "stage/StereoMix.h"
 #include "stage/Stretcher.h"
@@ -48,14 +48,6 @@ std::unique_ptr<FrameReader> openSteps(const StageSource& source, const StretchP
     appendResampler(pass.trailingResampleRatio);
   }
   return openOutput(startFrame);
-}
-
-float measurePeak(std::span<const float> samples) {
-  float peak = 0;
-  for (const float sample : samples) {
-    peak = std::max(peak, std::abs(sample));
-  }
-  return peak;
 }
 
 }  // namespace

@@ -4,6 +4,7 @@
 #include <cmath>
 #include <random>
 
+#include "common/SampleRate.h"
 #include "stage/PffftPrefix.h"
 // The prefix header must precede the library's headers.
 #include <audioapi/libs/signalsmith-stretch/signalsmith-stretch.h>
@@ -11,7 +12,6 @@
 namespace giusto {
 namespace {
 
-constexpr double kSampleRateHz = 44100;
 constexpr long kRandomSeed = 1;
 // The source fundamental that the formant envelope assumes. A higher value merges close formants,
 // and Signalsmith's own estimate is less accurate on high voices.

@@ -3,8 +3,8 @@
 #include <future>
 #include <thread>
 
+#include "common/SamplePeak.h"
 #include "io/OutputFile.h"
-#include "transcoder/Peaks.h"
 #include "transcoder/Transcoder.h"
 #include "transcoder/decoding/PacketDecoder.h"
 #include "transcoder/encoding/AacEncoder.h"

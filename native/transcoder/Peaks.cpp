@@ -1,9 +1,8 @@
 #include "transcoder/Peaks.h"
 
 #include <algorithm>
-#include <bit>
-#include <cmath>
-#include <cstdint>
+
+#include "common/SamplePeak.h"
 
 namespace giusto {
 namespace {
@@ -12,15 +11,6 @@ namespace {
 constexpr size_t kFramesPerWaveformPeak = 441;
 
 }  // namespace
-
-// Non-negative floats order like their bits, and compilers vectorize only the integer maximum.
-float measurePeak(std::span<const float> samples) {
-  int32_t peakBits = 0;
-  for (const float sample : samples) {
-    peakBits = std::max(peakBits, std::bit_cast<int32_t>(std::abs(sample)));
-  }
-  return std::bit_cast<float>(peakBits);
-}
 
 WaveformPeakCollector::WaveformPeakCollector(int channelCount)
     : samplesPerPeak_(kFramesPerWaveformPeak * channelCount) {}

@@ -7,9 +7,6 @@
 
 namespace giusto {
 
-// The largest absolute value of finite `samples`; 0 when there is none.
-float measurePeak(std::span<const float> samples);
-
 // Collects one peak, over all channels, for every FRAMES_PER_WAVEFORM_PEAK frames.
 class WaveformPeakCollector {
  public:
