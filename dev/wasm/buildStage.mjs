@@ -1,4 +1,5 @@
-// Compiles native/stage to WebAssembly with a clang that itself runs in Node.
+// Builds native/stage and native/analysis as WebAssembly, cached by the hash of every input.
+import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import {
   existsSync,
@@ -6,35 +7,29 @@ import {
   readdirSync,
   readFileSync,
   renameSync,
-  writeFileSync,
 } from 'node:fs';
-import { dirname, join, posix } from 'node:path';
+import { join, posix } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'build', 'wasm');
-const LIBRARY_DIRECTORY = 'node_modules/signalsmith-stretch-source/common/cpp';
+const LIBRARY_DIRECTORY =
+  'node_modules/signalsmith-stretch-source/common/cpp/audioapi';
+const COMPILE_SCRIPT_PATH = 'dev/wasm/compileStage.mjs';
 
-/** Every .c and .cpp file directly in these directories is compiled. */
-const SOURCE_DIRECTORIES = ['native/stage', 'native/analysis', 'dev/wasm'];
-const INCLUDED_DIRECTORIES = [
-  'libs/signalsmith-stretch',
-  'libs/pffft',
-  'dsp/r8brain',
-  'dsp/r8brain/fft',
-].map(directory => `${LIBRARY_DIRECTORY}/audioapi/${directory}`);
-
-const COMMON_FLAGS = [
-  '-O2',
-  '-msimd128',
-  '-DNDEBUG',
-  '-Inative',
-  `-isystem${LIBRARY_DIRECTORY}`,
+/** The compiler sees only the files directly in these directories. */
+const INPUT_DIRECTORIES = [
+  'native/common',
+  'native/stage',
+  'native/analysis',
+  'dev/wasm',
+  'dev/wasm/include',
+  `${LIBRARY_DIRECTORY}/libs/signalsmith-stretch`,
+  `${LIBRARY_DIRECTORY}/libs/pffft`,
+  `${LIBRARY_DIRECTORY}/dsp/r8brain`,
+  `${LIBRARY_DIRECTORY}/dsp/r8brain/fft`,
 ];
-// pffft has no WebAssembly SIMD path.
-const C_FLAGS = ['-DPFFFT_SIMD_DISABLE'];
-const CPP_FLAGS = ['-std=c++20', '-fno-exceptions'];
-const LINK_FLAGS = ['-mexec-model=reactor', '-Wl,--strip-all'];
 
 function listNativeFiles(directory) {
   return readdirSync(join(ROOT_DIRECTORY, directory))
@@ -43,68 +38,39 @@ function listNativeFiles(directory) {
     .map(name => posix.join(directory, name));
 }
 
-function readProjectFile(path) {
-  return readFileSync(join(ROOT_DIRECTORY, path));
-}
-
-/** The nested objects that the compiler uses as its file system. */
-function createFileTree(paths) {
-  const tree = {};
+function hashFiles(paths) {
+  const hash = createHash('sha256');
   for (const path of paths) {
-    const directory = posix
-      .dirname(path)
-      .split('/')
-      .reduce((parent, name) => (parent[name] ??= {}), tree);
-    directory[posix.basename(path)] = readProjectFile(path);
+    hash.update(path).update(readFileSync(join(ROOT_DIRECTORY, path)));
   }
-  return tree;
+  return hash.digest('hex').slice(0, 16);
 }
 
-async function compileSources(sourcePaths, tree) {
-  const { commands, runLLVM } = await import('@yowasp/clang');
-  // Loads the compiler first, because the commands would log its progress to standard output.
-  await runLLVM(undefined, {}, { fetchProgress: () => {} });
-  const options = { decodeASCII: false };
-  const cPaths = sourcePaths.filter(path => path.endsWith('.c'));
-  const cppPaths = sourcePaths.filter(path => path.endsWith('.cpp'));
-  const objectPaths = cPaths.map(path => `${posix.basename(path, '.c')}.o`);
-  const treeWithObjects = await commands.clang(
-    [...COMMON_FLAGS, ...C_FLAGS, '-c', ...cPaths],
-    tree,
-    options,
+async function compileStage(inputPaths, outputPath) {
+  console.error('Compiling the stage to WebAssembly. This runs once.');
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  // The rename keeps a concurrent process from reading a partial file.
+  const temporaryPath = `${outputPath}.${process.pid}`;
+  // For one run of clang, V8's optimizing compiler costs more time than it saves.
+  await promisify(execFile)(
+    process.execPath,
+    ['--liftoff-only', COMPILE_SCRIPT_PATH, temporaryPath, ...inputPaths],
+    { cwd: ROOT_DIRECTORY },
   );
-  const flags = [...COMMON_FLAGS, ...CPP_FLAGS, ...LINK_FLAGS];
-  const output = await commands['clang++'](
-    [...flags, ...cppPaths, ...objectPaths, '-o', 'stage.wasm'],
-    treeWithObjects,
-    options,
-  );
-  return output['stage.wasm'];
+  renameSync(temporaryPath, outputPath);
 }
 
 /** Resolves to the path of the .wasm file, and compiles only when an input has changed. */
 export async function buildStage() {
-  const sourcePaths = SOURCE_DIRECTORIES.flatMap(listNativeFiles);
-  const inputPaths = [
-    ...sourcePaths,
-    ...INCLUDED_DIRECTORIES.flatMap(listNativeFiles),
-    'dev/wasm/buildStage.mjs',
+  const inputPaths = INPUT_DIRECTORIES.flatMap(listNativeFiles);
+  const hash = hashFiles([
+    ...inputPaths,
+    COMPILE_SCRIPT_PATH,
     'node_modules/@yowasp/clang/package.json',
-  ];
-  const hash = createHash('sha256');
-  inputPaths.forEach(path => hash.update(path).update(readProjectFile(path)));
-  const outputPath = join(
-    OUTPUT_DIRECTORY,
-    `stage-${hash.digest('hex').slice(0, 16)}.wasm`,
-  );
+  ]);
+  const outputPath = join(OUTPUT_DIRECTORY, `stage-${hash}.wasm`);
   if (!existsSync(outputPath)) {
-    console.error('Compiling the stage to WebAssembly.');
-    const bytes = await compileSources(sourcePaths, createFileTree(inputPaths));
-    // The rename keeps a concurrent process from reading a partial file.
-    const temporaryPath = `${outputPath}.${process.pid}`;
-    mkdirSync(dirname(outputPath), { recursive: true });
-    writeFileSync(temporaryPath, bytes);
-    renameSync(temporaryPath, outputPath);
+    await compileStage(inputPaths, outputPath);
   }
   return outputPath;
 }
