@@ -50,6 +50,8 @@ struct DemuxedTrack {
   bool hasVideo = false;
   // Set when the frames have been counted already.
   std::optional<double> durationMs{};
+  // The largest that the frame headers name, or 0.
+  int maxChannelCount = 0;
 };
 
 // Where the audio of a file is, and which decoder reads it.

@@ -1,5 +1,6 @@
 #include "transcoder/container/Demuxer.h"
 
+#include <algorithm>
 #include <cstdio>
 #include <string_view>
 
@@ -32,6 +33,15 @@ PacketTrim getPacketTrim(const AVPacket& packet) {
   const std::string_view bytes(reinterpret_cast<const char*>(data), byteCount);
   return {static_cast<int64_t>(parseUnsigned(bytes, 0, 4, false)),
           static_cast<int64_t>(parseUnsigned(bytes, 4, 4, false))};
+}
+
+FrameRange PacketTrimmer::trimPacket(const AVPacket& packet, int64_t frameCount) {
+  const PacketTrim trim = getPacketTrim(packet);
+  framesToSkip_ += trim.leadingFrameCount;
+  const int64_t firstFrame = std::min(framesToSkip_, frameCount);
+  framesToSkip_ -= firstFrame;
+  if ((packet.flags & AV_PKT_FLAG_DISCARD) != 0) return {};
+  return {firstFrame, std::max<int64_t>(frameCount - firstFrame - trim.trailingFrameCount, 0)};
 }
 
 Demuxer::Demuxer(const InputFile& file, const DemuxedTrack& track, JobControl& control)

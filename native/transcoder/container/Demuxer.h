@@ -16,6 +16,21 @@ struct PacketTrim {
 
 PacketTrim getPacketTrim(const AVPacket& packet);
 
+struct FrameRange {
+  int64_t firstFrame = 0;
+  int64_t frameCount = 0;
+};
+
+// Applies each PacketTrim of a stream, as FFmpeg's own decoders do.
+class PacketTrimmer {
+ public:
+  // The part of the packet's `frameCount` decoded frames that plays. Call for every packet.
+  FrameRange trimPacket(const AVPacket& packet, int64_t frameCount);
+
+ private:
+  int64_t framesToSkip_ = 0;
+};
+
 // Reads the packets of one stream with FFmpeg. The other streams' data is never read.
 class Demuxer {
  public:

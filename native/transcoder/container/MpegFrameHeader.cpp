@@ -12,6 +12,7 @@ constexpr int kAdtsHeaderByteCount = 7;
 constexpr int kAacSamplesPerBlock = 1024;
 constexpr std::array<int, 16> kAdtsSampleRatesHz = {96000, 88200, 64000, 48000, 44100, 32000, 24000,
                                                     22050, 16000, 12000, 11025, 8000,  7350};
+constexpr std::array<int, 8> kAdtsChannelCounts = {0, 1, 2, 3, 4, 5, 6, 8};
 
 // In each table, 0 marks a value that is reserved or that FFmpeg cannot decode (free format).
 using BitrateTable = std::array<int, 16>;
@@ -24,6 +25,7 @@ constexpr BitrateTable kMpeg2Kbps = {0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 1
 constexpr int kMpegSampleRatesHz[4][4] = {
     {11025, 12000, 8000}, {}, {22050, 24000, 16000}, {44100, 48000, 32000}};
 constexpr int kMpeg1Version = 3;
+constexpr int kMonoMode = 3;
 
 enum LayerField { kAdtsLayer = 0, kLayer3 = 1, kLayer2 = 2 };
 
@@ -40,7 +42,9 @@ std::optional<MpegFrameHeader> parseAdtsHeader(uint64_t header) {
   if (extractBits(header, 11, 1) == 0 || sampleRate == 0 || byteCount <= kAdtsHeaderByteCount) {
     return std::nullopt;
   }
-  return MpegFrameHeader{MpegCodec::kAdts, sampleRate, blockCount * kAacSamplesPerBlock, byteCount};
+  const int channelCount = kAdtsChannelCounts[extractBits(header, 23, 3)];
+  return MpegFrameHeader{MpegCodec::kAdts, sampleRate, channelCount,
+                         blockCount * kAacSamplesPerBlock, byteCount};
 }
 
 std::optional<MpegFrameHeader> parseLayerHeader(uint64_t header, MpegCodec codec) {
@@ -55,7 +59,8 @@ std::optional<MpegFrameHeader> parseLayerHeader(uint64_t header, MpegCodec codec
   const int sampleCount = isLayer3 && !isMpeg1 ? 576 : 1152;
   const int paddingByteCount = extractBits(header, 22, 1);
   const int byteCount = sampleCount / 8 * bitrateKbps * 1000 / sampleRate + paddingByteCount;
-  return MpegFrameHeader{codec, sampleRate, sampleCount, byteCount};
+  const int channelCount = extractBits(header, 24, 2) == kMonoMode ? 1 : 2;
+  return MpegFrameHeader{codec, sampleRate, channelCount, sampleCount, byteCount};
 }
 
 }  // namespace

@@ -10,6 +10,8 @@ enum class MpegCodec { kLayer2, kLayer3, kAdts };
 struct MpegFrameHeader {
   MpegCodec codec;
   int sampleRate;
+  // 0 when the header does not name it.
+  int channelCount;
   int sampleCount;
   // The whole frame, its header included.
   int byteCount;

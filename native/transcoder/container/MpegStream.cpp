@@ -17,6 +17,8 @@ constexpr int64_t kWindowByteCount = 64 * 1024;
 constexpr int64_t kMinRunFrameCount = 3;
 // AVI and Matroska hold short runs of frames too. A stream after junk needs one run this long.
 constexpr int64_t kMinIdentifyingRunFrameCount = 24;
+// A shorter change of the channel count is a damaged header, or a tag in the form of a frame.
+constexpr int kMinChannelLayoutFrameCount = 8;
 constexpr int64_t kMaxLeadingJunkByteCount = 4 * 1024 * 1024;
 
 // Consecutive frames of one codec and sample rate.
@@ -24,6 +26,8 @@ struct FrameRun {
   ByteRange range;
   int64_t frameCount = 0;
   double durationMs = 0;
+  // The largest that lasts for kMinChannelLayoutFrameCount frames.
+  int maxChannelCount = 0;
   bool isAdts = false;
 };
 
@@ -35,6 +39,8 @@ class FrameScanner {
   FrameRun readRun(int64_t offset) {
     FrameRun run{.range = {offset, offset}};
     const auto first = parseMpegFrameHeader(peekBytes(offset));
+    int channelCount = 0;
+    int layoutFrameCount = 0;
     for (auto header = first; header; header = parseMpegFrameHeader(peekBytes(run.range.end))) {
       if (header->codec != first->codec || header->sampleRate != first->sampleRate) break;
       if (run.range.end + header->byteCount > endOffset_) break;
@@ -42,6 +48,11 @@ class FrameScanner {
       run.frameCount += 1;
       run.durationMs += 1000.0 * header->sampleCount / header->sampleRate;
       run.isAdts = header->codec == MpegCodec::kAdts;
+      layoutFrameCount = header->channelCount == channelCount ? layoutFrameCount + 1 : 1;
+      channelCount = header->channelCount;
+      if (layoutFrameCount >= kMinChannelLayoutFrameCount) {
+        run.maxChannelCount = std::max(run.maxChannelCount, channelCount);
+      }
     }
     return run;
   }
@@ -102,6 +113,7 @@ DemuxedTrack findMpegTrack(const InputFile& file, ByteRange range, JobControl& c
     if (run.isAdts != identifyingRun->isAdts) continue;
     track.ranges.push_back(run.range);
     *track.durationMs += run.durationMs;
+    track.maxChannelCount = std::max(track.maxChannelCount, run.maxChannelCount);
   }
   return track;
 }

@@ -20,6 +20,9 @@ class AudioSource {
   // Null at the end. Blocks are in the decoder's own format, which can change between them.
   virtual BlockPtr readBlock() = 0;
 
+  // The channel count of later blocks, where it can exceed that of the first. Otherwise 0.
+  virtual int getMaxChannelCount() const { return 0; }
+
   // The fraction of the input that has been read.
   virtual double getProgress() const = 0;
 

@@ -12,7 +12,8 @@ class DemuxedSource : public AudioSource {
   DemuxedSource(const InputFile& file, const DemuxedTrack& track, JobControl& control)
       : demuxer_(file, track, control),
         decoder_(createPacketDecoder(*demuxer_.getSelectedStream().codecpar)),
-        countedDurationMs_(track.durationMs) {
+        countedDurationMs_(track.durationMs),
+        maxChannelCount_(track.maxChannelCount) {
     if (!decoder_) throw JobError(error_code::kUnsupportedFormat, "No decoder for the stream");
   }
 
@@ -24,6 +25,8 @@ class DemuxedSource : public AudioSource {
       decoder_->sendPacket(*packet);
     }
   }
+
+  int getMaxChannelCount() const override { return maxChannelCount_; }
 
   double getProgress() const override { return demuxer_.getProgress(); }
 
@@ -57,6 +60,7 @@ class DemuxedSource : public AudioSource {
   Demuxer demuxer_;
   std::unique_ptr<PacketDecoder> decoder_;
   std::optional<double> countedDurationMs_;
+  int maxChannelCount_;
 };
 
 }  // namespace

@@ -1,5 +1,7 @@
 #include "transcoder/decoding/MiniaudioSources.h"
 
+#include <climits>
+
 #include "common/JobError.h"
 #include "transcoder/AudioFormat.h"
 #include "transcoder/container/RangeReader.h"
@@ -7,6 +9,9 @@
 
 namespace giusto {
 namespace {
+
+// miniaudio reports damage and the end of the file alike. At the end, a call returns at once.
+constexpr int kMaxConsecutiveFlacFailureCount = 1000;
 
 size_t readStream(void* opaque, void* destination, size_t byteCount) {
   return static_cast<RangeReader*>(opaque)->readBytes(destination, byteCount);
@@ -68,15 +73,32 @@ class FlacSource : public MiniaudioSource {
   std::optional<double> estimateDurationMs(double cutoffMs) override {
     const double declaredMs =
         convertFramesToMs(static_cast<double>(decoder_->totalPCMFrameCount), sampleRate_);
-    // A streaming encoder declares 0. A seek cannot confirm a long duration: miniaudio's binary
-    // search has undefined behaviour when the header is wrong.
+    // A streaming encoder declares 0.
     if (declaredMs > 0 && declaredMs <= cutoffMs) return declaredMs;
+    // A seek cannot confirm a long duration: miniaudio's binary search has undefined behaviour when
+    // the header is wrong.
+    const double minDurationMs = getMinDurationMs();
+    if (minDurationMs > cutoffMs) return minDurationMs;
     return std::nullopt;
   }
 
  private:
+  // The duration of the file's bytes as uncompressed samples, which an encoder falls back to.
+  double getMinDurationMs() const {
+    const double byteCount = static_cast<double>(reader_.getByteCount()) -
+                             static_cast<double>(decoder_->firstFLACFramePosInBytes);
+    const int bitsPerFrame = decoder_->bitsPerSample * decoder_->channels;
+    return convertFramesToMs(byteCount * CHAR_BIT / bitsPerFrame, sampleRate_);
+  }
+
+  // miniaudio stops at a damaged FLAC frame, and searches for the next one in the following call.
   ma_uint64 decodeFrames(float* samples) override {
-    return ma_dr_flac_read_pcm_frames_f32(decoder_.get(), kFramesPerBlock, samples);
+    for (int attempt = 0; attempt < kMaxConsecutiveFlacFailureCount; ++attempt) {
+      const ma_uint64 frameCount =
+          ma_dr_flac_read_pcm_frames_f32(decoder_.get(), kFramesPerBlock, samples);
+      if (frameCount > 0) return frameCount;
+    }
+    return 0;
   }
 
   std::unique_ptr<ma_dr_flac, decltype(&ma_dr_flac_close)> decoder_;

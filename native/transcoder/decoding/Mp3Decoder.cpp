@@ -27,12 +27,8 @@ class Mp3Decoder : public PacketDecoder {
     // A frame whose bit reservoir is missing, as after a cut, keeps its time as silence.
     if (decodedFrameCount == 0) samples_.fill(0);
 
-    const PacketTrim trim = getPacketTrim(packet);
-    framesToSkip_ += trim.leadingFrameCount;
-    const int64_t firstFrame = std::min<int64_t>(framesToSkip_, header->sampleCount);
-    framesToSkip_ -= firstFrame;
-    const int64_t frameCount = header->sampleCount - firstFrame - trim.trailingFrameCount;
-    if (frameCount <= 0 || (packet.flags & AV_PKT_FLAG_DISCARD) != 0) return;
+    const auto [firstFrame, frameCount] = trimmer_.trimPacket(packet, header->sampleCount);
+    if (frameCount == 0) return;
 
     block_ = createBlock(AV_SAMPLE_FMT_FLT, getPcmChannelLayout(info.channels), header->sampleRate,
                          static_cast<int>(frameCount));
@@ -45,7 +41,7 @@ class Mp3Decoder : public PacketDecoder {
  private:
   ma_dr_mp3dec decoder_{};
   std::array<float, MA_DR_MP3_MAX_SAMPLES_PER_FRAME> samples_{};
-  int64_t framesToSkip_ = 0;
+  PacketTrimmer trimmer_;
   BlockPtr block_;
 };
 

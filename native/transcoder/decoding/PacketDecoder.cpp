@@ -3,6 +3,7 @@
 #include <utility>
 
 #include "transcoder/AudioFormat.h"
+#include "transcoder/container/Demuxer.h"
 #include "transcoder/decoding/Mp3Decoder.h"
 #include "transcoder/decoding/PcmSamples.h"
 
@@ -36,9 +37,12 @@ class PcmPacketDecoder : public PacketDecoder {
       : parameters_(copyCodecParameters(parameters)), encoding_(encoding) {}
 
   void sendPacket(const AVPacket& packet) override {
-    if ((packet.flags & AV_PKT_FLAG_DISCARD) != 0) return;
-    block_ = convertPcmToBlock({packet.data, static_cast<size_t>(packet.size)}, encoding_,
-                               parameters_->ch_layout, parameters_->sample_rate);
+    const int bytesPerFrame = encoding_.bytesPerSample * parameters_->ch_layout.nb_channels;
+    const auto [firstFrame, frameCount] = trimmer_.trimPacket(packet, packet.size / bytesPerFrame);
+    if (frameCount == 0) return;
+    block_ = convertPcmToBlock(
+        {packet.data + firstFrame * bytesPerFrame, static_cast<size_t>(frameCount * bytesPerFrame)},
+        encoding_, parameters_->ch_layout, parameters_->sample_rate);
   }
 
   BlockPtr receiveBlock() override { return std::move(block_); }
@@ -46,6 +50,7 @@ class PcmPacketDecoder : public PacketDecoder {
  private:
   CodecParametersPtr parameters_;
   PcmEncoding encoding_;
+  PacketTrimmer trimmer_;
   BlockPtr block_;
 };
 

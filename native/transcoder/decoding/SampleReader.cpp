@@ -1,6 +1,7 @@
 #include "transcoder/decoding/SampleReader.h"
 
 #include <algorithm>
+#include <array>
 #include <utility>
 
 #include "common/JobError.h"
@@ -12,7 +13,7 @@ namespace giusto {
 SampleReader::SampleReader(std::unique_ptr<AudioSource> source, std::optional<int> outputSampleRate)
     : source_(std::move(source)), nextBlock_(source_->readBlock()) {
   if (!nextBlock_) throw JobError(error_code::kUnsupportedFormat, "No audio frame decodes");
-  channelCount_ = nextBlock_->ch_layout.nb_channels;
+  channelCount_ = std::max(nextBlock_->ch_layout.nb_channels, source_->getMaxChannelCount());
   sourceSampleRate_ = nextBlock_->sample_rate;
   outputSampleRate_ = outputSampleRate.value_or(sourceSampleRate_);
 }
@@ -50,8 +51,14 @@ void SampleReader::createResampler() {
       error_code::kUnexpectedError, "swr_alloc_set_opts2");
   resampler_.reset(context);
   // A channel map turns off swresample's single-pass conversion, so an identity map is not set.
-  if (!std::is_sorted(channelMap.begin(), channelMap.end()))
+  if (!std::is_sorted(channelMap.begin(), channelMap.end())) {
     swr_set_channel_mapping(context, channelMap.data());
+  }
+  // A player sends mono to both speakers at full level; swresample's default is 3 dB lower.
+  if (inputLayout.nb_channels == 1 && channelCount_ == 2) {
+    constexpr std::array<double, 2> kMonoToStereoMatrix = {1, 1};
+    swr_set_matrix(context, kMonoToStereoMatrix.data(), /*stride=*/1);
+  }
   checkResult(swr_init(context), error_code::kUnsupportedFormat, "swr_init");
 }
 

@@ -9,8 +9,8 @@
 
 namespace giusto {
 
-// Converts a source to finite interleaved floats in the channel order of a PcmFile. The first
-// block fixes the channel count; later blocks of another format are remixed and resampled.
+// Converts a source to finite interleaved floats in the channel order of a PcmFile. The channel
+// count is the source's largest; blocks of another format are remixed and resampled.
 class SampleReader {
  public:
   // Without `outputSampleRate`, the first block's rate is kept.
