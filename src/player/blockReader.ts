@@ -1,3 +1,4 @@
+import { clamp } from '../core/clamp';
 import { convertMsToFrames, type PcmFile } from '../core/pcm';
 import {
   advanceResultFrame,
@@ -8,14 +9,19 @@ import type { StereoBlock, StretchRenderer } from '../device/StretchRenderer';
 import { crossfadeInto, fadeOutBefore, sliceBlock } from './stereoBlock';
 
 /** 186 ms. */
-const BLOCK_FRAME_COUNT = 8192;
+const MAXIMUM_BLOCK_FRAME_COUNT = 8192;
+/** 46 ms: longer than a gain ramp. */
+const MINIMUM_BLOCK_FRAME_COUNT = 2048;
 /** 5.8 ms: long enough to hide the seam, and short enough to keep the attack at the loop start. */
 const SEAM_FRAME_COUNT = 256;
 
 /** The result from a position onwards. With a loop it repeats without end. */
 export interface BlockReader {
-  /** Null after the end of the result. A call must settle before the next one. */
-  readBlock(): Promise<StereoBlock | null>;
+  /**
+   * Null after the end of the result. A call must settle before the next one.
+   * `preferredFrameCount` is clamped to the limits of a block, and defaults to the maximum.
+   */
+  readBlock(preferredFrameCount?: number): Promise<StereoBlock | null>;
   /** A pending read rejects. */
   close(): void;
 }
@@ -54,7 +60,9 @@ export function openBlockReader(
     return sliceBlock(block, 0, frameCount);
   }
 
-  async function readBlock(): Promise<StereoBlock | null> {
+  async function readBlock(
+    preferredFrameCount = MAXIMUM_BLOCK_FRAME_COUNT,
+  ): Promise<StereoBlock | null> {
     if (nextFrame >= endFrame) {
       if (!loop) {
         return null;
@@ -63,9 +71,14 @@ export function openBlockReader(
       nextFrame = mapToResultFrame(render.timeMap, loop.startMs);
       stream = openStream();
     }
+    const blockFrameCount = clamp(
+      preferredFrameCount,
+      MINIMUM_BLOCK_FRAME_COUNT,
+      MAXIMUM_BLOCK_FRAME_COUNT,
+    );
     // The last block takes the remainder, so that no later block is shorter than a gain ramp.
-    const isLastBlock = endFrame - nextFrame < 2 * BLOCK_FRAME_COUNT;
-    const frameCount = isLastBlock ? endFrame - nextFrame : BLOCK_FRAME_COUNT;
+    const isLastBlock = endFrame - nextFrame < 2 * blockFrameCount;
+    const frameCount = isLastBlock ? endFrame - nextFrame : blockFrameCount;
     const previousTail = seamTail;
     seamTail = null;
     nextFrame += frameCount;

@@ -95,14 +95,13 @@ export function startPlayback(
     origin: QueueOrigin,
   ): Promise<StereoBlock[]> {
     const blocks: StereoBlock[] = [];
-    const getRequiredFrameCount = () =>
+    const getMissingFrameCount = () =>
       origin.getSkippedFrameCount(getFadeRange().startFrame) +
-      MINIMUM_START_FRAME_COUNT;
-    while (
-      phase !== 'closed' &&
-      getFrameCount(blocks) < getRequiredFrameCount()
-    ) {
-      const block = await reader.readBlock();
+      MINIMUM_START_FRAME_COUNT -
+      getFrameCount(blocks);
+    while (phase !== 'closed' && getMissingFrameCount() > 0) {
+      // Twice the shortfall, because it grows while the block renders.
+      const block = await reader.readBlock(2 * getMissingFrameCount());
       if (block === null) {
         break;
       }
