@@ -79,6 +79,7 @@ export function formatDurationChange(
 
 /** `1 minute 30 seconds`, for sentences and screen readers. */
 export function describeDuration(durationMs: number): string {
+  'worklet';
   const roundedMs = roundToStep(durationMs, MS_PER_TENTH);
   const minutes = Math.floor(roundedMs / MS_PER_MINUTE);
   const seconds = (roundedMs % MS_PER_MINUTE) / MS_PER_SECOND;

@@ -6,23 +6,19 @@ import {
   useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
-import { getAdjustableProps } from '../../components/adjustable';
 import { useLayoutWidth } from '../../components/useLayoutWidth';
-import { describeDuration } from '../../core/duration';
 import { LOOP_EDGES, type LoopEdge } from '../../core/loop';
 import { mapToResultMs } from '../../core/timeMap';
 import { createViewport } from '../../core/viewport';
 import { selectLoopRegion, selectTimeMap } from '../../store/editorSelectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { seekToResultMs } from '../../store/playback';
+import { useAppSelector } from '../../store/hooks';
 import { PAGE_MARGIN } from '../../theme';
 import { LoopHandle } from '../loop/LoopHandle';
 import type { Playhead } from '../transport/usePlayhead';
+import { PositionSlider } from './PositionSlider';
 import type { ViewportControl } from './useViewport';
 import { useWaveformGesture } from './useWaveformGesture';
 import { BARS_TOP, getBarsHeight, WaveformCanvas } from './WaveformCanvas';
-
-const ACCESSIBLE_SEEK_STEP_MS = 5000;
 
 interface WaveformProps {
   playhead: Playhead;
@@ -37,10 +33,6 @@ export function Waveform({
   height,
   onSelectLoopEdge,
 }: WaveformProps) {
-  const dispatch = useAppDispatch();
-  const resyncSourceMs = useAppSelector(
-    state => state.editor.playback.sourceMs,
-  );
   const timeMap = useAppSelector(selectTimeMap);
   const region = useAppSelector(selectLoopRegion);
   const [width, handleLayout] = useLayoutWidth();
@@ -82,30 +74,20 @@ export function Waveform({
 
   return (
     <View style={styles.container}>
-      <GestureDetector gesture={gesture}>
-        <View
-          onLayout={handleLayout}
-          {...getAdjustableProps(
-            'Playback position',
-            describeDuration(mapToResultMs(timeMap, resyncSourceMs)),
-            direction =>
-              dispatch(
-                seekToResultMs(
-                  playheadResultMs.value + direction * ACCESSIBLE_SEEK_STEP_MS,
-                ),
-              ),
-          )}
-        >
-          <WaveformCanvas
-            timeMap={timeMap}
-            viewport={viewport}
-            playheadResultMs={playheadResultMs}
-            loopRegion={draggedRegion}
-            width={width}
-            height={height}
-          />
-        </View>
-      </GestureDetector>
+      <PositionSlider resultMs={playheadResultMs}>
+        <GestureDetector gesture={gesture}>
+          <View onLayout={handleLayout}>
+            <WaveformCanvas
+              timeMap={timeMap}
+              viewport={viewport}
+              playheadResultMs={playheadResultMs}
+              loopRegion={draggedRegion}
+              width={width}
+              height={height}
+            />
+          </View>
+        </GestureDetector>
+      </PositionSlider>
       {region &&
         LOOP_EDGES.map(edge => (
           <LoopHandle
