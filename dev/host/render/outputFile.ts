@@ -5,7 +5,7 @@ import {
   createWriteStream,
   statSync,
 } from 'node:fs';
-import { rename, writeFile } from 'node:fs/promises';
+import { copyFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import {
@@ -17,6 +17,8 @@ import { createWavHeader } from '../../media/wav';
 import { rethrowWriteError } from '../../storage/nodeFileStorage';
 import { withTemporaryDirectory } from '../withTemporaryDirectory';
 import { UsageError } from './UsageError';
+
+const COPY_BUFFER_BYTES = 1024 * 1024;
 
 function statAccessiblePath(
   optionName: string,
@@ -53,21 +55,25 @@ export function assertPathsUsable(inputPath: string, outputPath: string): void {
 }
 
 /** Replaces `outputPath` atomically, so a failure leaves an earlier file as it was. */
-export function copyToOutput(
-  sourcePath: string,
+function replaceOutput(
   outputPath: string,
-  header: Uint8Array = new Uint8Array(),
+  writePartialFile: (partialPath: string) => Promise<void>,
 ): Promise<void> {
   const pathPrefix = path.join(path.dirname(outputPath), '.giusto-');
   return withTemporaryDirectory(pathPrefix, async directory => {
     const partialPath = path.join(directory, 'partial');
-    await writeFile(partialPath, header);
-    await pipeline(
-      createReadStream(sourcePath),
-      createWriteStream(partialPath, { flags: 'a' }),
-    );
+    await writePartialFile(partialPath);
     await rename(partialPath, outputPath);
   }).catch(rethrowWriteError);
+}
+
+export function copyToOutput(
+  sourcePath: string,
+  outputPath: string,
+): Promise<void> {
+  return replaceOutput(outputPath, partialPath =>
+    copyFile(sourcePath, partialPath),
+  );
 }
 
 export function writeWavOutput(
@@ -78,5 +84,11 @@ export function writeWavOutput(
     { channels: pcm.channels, sampleRate: SAMPLE_RATE_HZ },
     getPcmByteCount(pcm.frameCount, pcm.channels),
   );
-  return copyToOutput(pcm.path, outputPath, header);
+  return replaceOutput(outputPath, async partialPath => {
+    await writeFile(partialPath, header);
+    await pipeline(
+      createReadStream(pcm.path, { highWaterMark: COPY_BUFFER_BYTES }),
+      createWriteStream(partialPath, { flags: 'a' }),
+    );
+  });
 }

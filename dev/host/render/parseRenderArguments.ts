@@ -5,6 +5,7 @@ import {
   DEFAULT_BITRATE_KBPS,
   type BitrateKbps,
 } from '../../../src/core/exportRecord';
+import { parseNumber } from '../../../src/core/numberInput';
 import { isShiftInRange, MAX_SEMITONES } from '../../../src/core/pitch';
 import type { SpeedPoint } from '../../../src/core/timeMap';
 import { resolveCallerPath } from '../resolveCallerPath';
@@ -47,9 +48,9 @@ function parseOptions(commandArguments: string[]) {
   }
 }
 
-function parseNumber(optionName: string, text: string): number {
-  const value = Number(text);
-  if (text.trim() === '' || !Number.isFinite(value)) {
+function parseNumberOption(optionName: string, text: string): number {
+  const value = parseNumber(text);
+  if (value === null) {
     throw new UsageError(`--${optionName} must be a number, got "${text}"`);
   }
   return value;
@@ -61,18 +62,18 @@ function parseTempo(options: ReturnType<typeof parseOptions>): TempoArgument {
     throw new UsageError(`--${givenNames.join(' and --')} cannot be combined`);
   }
   if (options['target-ms'] !== undefined) {
-    return { targetMs: parseNumber('target-ms', options['target-ms']) };
+    return { targetMs: parseNumberOption('target-ms', options['target-ms']) };
   }
   if (options['speed-map'] !== undefined) {
     return { speedPoints: parseSpeedMap(options['speed-map']) };
   }
   return {
-    speedRatio: parseNumber('speed-ratio', options['speed-ratio'] ?? '1'),
+    speedRatio: parseNumberOption('speed-ratio', options['speed-ratio'] ?? '1'),
   };
 }
 
 function parseSemitones(text: string): number {
-  const semitones = parseNumber('semitones', text);
+  const semitones = parseNumberOption('semitones', text);
   if (!isShiftInRange(semitones)) {
     throw new UsageError(
       `--semitones must be from -${MAX_SEMITONES} to ${MAX_SEMITONES}, got ${text}`,

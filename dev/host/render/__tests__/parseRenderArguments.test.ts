@@ -36,6 +36,12 @@ test('accepts a negative shift after an equals sign', () => {
   expect(parseWithPaths('--semitones=-3').semitones).toBe(-3);
 });
 
+test("reads numbers as the app's fields do", () => {
+  expect(
+    parseWithPaths('--speed-ratio=1,25', '--semitones=−2,5'),
+  ).toMatchObject({ tempo: { speedRatio: 1.25 }, semitones: -2.5 });
+});
+
 test('requires both paths', () => {
   expect(() => parseRenderArguments(['--input', 'in.mp3'])).toThrow(
     '--input and --output are required',
