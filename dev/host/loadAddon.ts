@@ -4,8 +4,9 @@ import { runInThisContext } from 'node:vm';
 
 /** Both this file and the bundled commands are two levels below the project root. */
 export const BUILD_DIRECTORY = path.resolve(
-  process.env.GIUSTO_HOST_BUILD_DIRECTORY ??
-    path.join(__dirname, '../../build/host'),
+  __dirname,
+  '../..',
+  process.env.GIUSTO_HOST_BUILD_DIRECTORY ?? 'build/host',
 );
 
 /** The global object that addons see. Under Jest it differs from the test's own. */

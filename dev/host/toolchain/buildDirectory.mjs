@@ -18,8 +18,8 @@ export const PROJECT_DIRECTORY = fileURLToPath(
 );
 
 export const BUILD_DIRECTORY = path.resolve(
-  process.env.GIUSTO_HOST_BUILD_DIRECTORY ??
-    path.join(PROJECT_DIRECTORY, 'build/host'),
+  PROJECT_DIRECTORY,
+  process.env.GIUSTO_HOST_BUILD_DIRECTORY ?? 'build/host',
 );
 
 /** Runs `build` on a subdirectory of BUILD_DIRECTORY, one process at a time, and returns its path. */
