@@ -1,3 +1,4 @@
+import { measureFrequencyHz } from '../../../dev/audio/testing/signals';
 import {
   decodeWithFfmpeg,
   probeFile,
@@ -13,6 +14,7 @@ import {
 import { setUpTestDirectory } from '../../../dev/host/testing/hostTestSupport';
 import { createHostHarness } from '../../../dev/testing/createHostHarness';
 import { formatDuration } from '../../core/duration';
+import { BITRATES_KBPS } from '../../core/exportRecord';
 
 const getTestPath = setUpTestDirectory();
 
@@ -41,27 +43,42 @@ test('acceptance check 3: 3:00 fitted to 2:30 exports 150.000 s in the same key'
   );
   const path = await exportToPath(entry, { targetDurationMs: 150_000 });
 
-  expect(Number(probeFile(path).format.duration)).toBe(150);
+  expect(probeFile(path)).toMatchObject({
+    format: { duration: '150.000000' },
+    streams: [{ duration: '150.000000' }],
+  });
+  const samples = decodeWithFfmpeg(path);
   const [amplitude] = measureToneAmplitudes(
-    decodeWithFfmpeg(path),
+    samples,
     TONE_FREQUENCIES_HZ.slice(0, 1),
   );
   expect(amplitude).toBeCloseTo(TONE_AMPLITUDE, 1);
+  expect(
+    Math.abs(
+      measureFrequencyHz(samples.subarray(44_100, 88_200)) -
+        TONE_FREQUENCIES_HZ[0],
+    ),
+  ).toBeLessThanOrEqual(1);
 });
 
-test('acceptance check 10: an edited project exports as AAC in .m4a at 192 kbps', async () => {
-  const denseStereo = runFfmpeg(
-    '-f lavfi -i anoisesrc=d=10:a=0.3:seed=1 -f lavfi -i anoisesrc=d=10:a=0.3:seed=2 -filter_complex amerge -ac 2 -f wav',
-  );
-  const entry = await app.importBytes(denseStereo);
-  const path = await exportToPath(entry, { semitones: 2, bitrateKbps: 192 });
+test.each(BITRATES_KBPS)(
+  'acceptance check 10: an edited project exports as AAC in .m4a at %d kbps',
+  async bitrateKbps => {
+    const denseStereo = runFfmpeg(
+      '-f lavfi -i anoisesrc=d=10:a=0.3:seed=1 -f lavfi -i anoisesrc=d=10:a=0.3:seed=2 -filter_complex amerge -ac 2 -f wav',
+    );
+    const entry = await app.importBytes(denseStereo);
+    const path = await exportToPath(entry, { semitones: 2, bitrateKbps });
 
-  const [stream] = probeFile(path).streams;
-  expect(path).toMatch(/\.m4a$/);
-  expect(stream).toMatchObject({
-    codec_name: 'aac',
-    sample_rate: '44100',
-    channels: 2,
-  });
-  expect(Math.abs(stream.bit_rate / 192_000 - 1)).toBeLessThan(0.05);
-});
+    const [stream] = probeFile(path).streams;
+    expect(path).toMatch(/\.m4a$/);
+    expect(stream).toMatchObject({
+      codec_name: 'aac',
+      sample_rate: '44100',
+      channels: 2,
+    });
+    expect(Math.abs(stream.bit_rate / 1000 / bitrateKbps - 1)).toBeLessThan(
+      0.05,
+    );
+  },
+);

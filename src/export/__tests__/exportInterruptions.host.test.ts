@@ -113,7 +113,7 @@ describe.each([
       app.kill();
     });
     void exportBytes();
-    const frozenJob = await interruption;
+    const pausedJob = await interruption;
 
     await harness.startApp().projects.openLibrary();
     expect(await queryRecords()).toEqual([
@@ -121,8 +121,8 @@ describe.each([
     ]);
     expectOnlyStoredAudio();
 
-    frozenJob.cancel();
-    await Promise.allSettled([frozenJob.result]);
+    pausedJob.cancel();
+    await Promise.allSettled([pausedJob.result]);
   });
 
   (existsSync(FULL_DEVICE_PATH) ? test : test.skip)(
