@@ -39,20 +39,6 @@ export function measureOffsetMs(
   return convertFramesToMs(moment / measureEnergy(span)) - radiusMs;
 }
 
-/** The frequency of a sine, from the rising zero crossings in its middle half. */
-export function measureFrequencyHz(samples: Float32Array): number {
-  const crossings = [];
-  const endFrame = 0.75 * samples.length;
-  for (let frame = Math.ceil(samples.length / 4); frame < endFrame; frame++) {
-    const [previous, current] = [samples[frame - 1], samples[frame]];
-    if (previous < 0 && current >= 0) {
-      crossings.push(frame - current / (current - previous));
-    }
-  }
-  const frameCount = crossings[crossings.length - 1] - crossings[0];
-  return (SAMPLE_RATE_HZ * (crossings.length - 1)) / frameCount;
-}
-
 /** The amplitude at one frequency, through a Hann window in the middle of `samples`. */
 export function measureAmplitude(
   samples: Float32Array,

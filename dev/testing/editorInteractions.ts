@@ -6,7 +6,7 @@ import {
 } from '@testing-library/react-native';
 import type { EditSettings } from '../../src/core/editSettings';
 import { selectEntries } from '../../src/projects/projectRepository';
-import { measureFrequencyHz } from '../audio/testing/signals';
+import { measureFrequencyHz } from '../media/samples';
 import type { TestServices } from './createTestServices';
 
 const PULL_FRAME_COUNT = 4096;

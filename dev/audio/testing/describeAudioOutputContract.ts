@@ -1,7 +1,7 @@
 import type { QueueRequest } from '../../../src/device/AudioOutput';
 import type { StereoBlock } from '../../../src/device/StretchRenderer';
 import type { PulledOutput } from './PulledOutput';
-import { measurePeak } from './signals';
+import { measurePeak } from '../../media/samples';
 
 function createBlock(frameCount: number, level: number): StereoBlock {
   return {

@@ -16,7 +16,7 @@ import type {
   PlaybackState,
 } from '../../../src/player/Player';
 import type { PulledOutput } from './PulledOutput';
-import { measurePeak } from './signals';
+import { measurePeak } from '../../media/samples';
 
 /** 23 ms: the frames that a phone's driver takes at once. */
 export const DRIVER_FRAME_COUNT = 1024;

@@ -1,11 +1,7 @@
 import { getPitchRatio } from '../../../src/core/pitch';
 import { generateTone } from '../../testing/generateTrack';
-import {
-  measureEnergy,
-  measureFormantsHz,
-  measureFrequencyHz,
-  sliceByTime,
-} from '../measurements';
+import { measureEnergy, measureFormantsHz, sliceByTime } from '../measurements';
+import { measureFrequencyHz } from '../../media/samples';
 import type { RendererHarness } from '../rendererHarness';
 import { generateVowel } from '../signals';
 

@@ -1,4 +1,4 @@
-import { measureFrequencyHz } from '../../../dev/audio/testing/signals';
+import { measureFrequencyHz } from '../../../dev/media/samples';
 import {
   decodeWithFfmpeg,
   probeFile,

@@ -6,9 +6,9 @@ import {
   generateSweep,
   joinSamples,
   measureDiscontinuity,
-  measureFrequencyHz,
   measureLargestError,
 } from '../../../dev/audio/testing/signals';
+import { measureFrequencyHz } from '../../../dev/media/samples';
 import { convertFramesToMs, convertMsToFrames } from '../../core/pcm';
 
 const tone = generateCosine(8000, 220);

@@ -5,8 +5,8 @@ import {
   generateCosine,
   generateSignal,
   measureDiscontinuity,
-  measurePeak,
 } from '../../../dev/audio/testing/signals';
+import { measurePeak } from '../../../dev/media/samples';
 
 const MINUS_ONE_DBFS = 10 ** (-1 / 20);
 

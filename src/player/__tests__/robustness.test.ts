@@ -3,8 +3,8 @@ import { createWasmPlayerHarness } from '../../../dev/audio/testing/createWasmPl
 import {
   generateCosine,
   generateSignal,
-  measurePeak,
 } from '../../../dev/audio/testing/signals';
+import { measurePeak } from '../../../dev/media/samples';
 
 describe('a failure', () => {
   const tone = generateCosine(5000, 220);

@@ -1,8 +1,6 @@
 import { createWasmPlayerHarness } from '../../../dev/audio/testing/createWasmPlayerHarness';
-import {
-  generateCosine,
-  measurePeak,
-} from '../../../dev/audio/testing/signals';
+import { generateCosine } from '../../../dev/audio/testing/signals';
+import { measurePeak } from '../../../dev/media/samples';
 
 const tone = generateCosine(5000, 220);
 

@@ -6,8 +6,8 @@ import {
   joinSamples,
   measureDiscontinuity,
   measureLargestError,
-  measurePeak,
 } from '../../../dev/audio/testing/signals';
+import { measurePeak } from '../../../dev/media/samples';
 import { convertFramesToMs, convertMsToFrames } from '../../core/pcm';
 
 const sweep = generateSweep(6000);

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { generateCosine, measurePeak } from '../../../audio/testing/signals';
+import { generateCosine } from '../../../audio/testing/signals';
+import { measurePeak } from '../../../media/samples';
 import { createHostPlayerHarness } from '../hostPlayerHarness';
 import {
   audioApiAddon,

@@ -12,12 +12,11 @@ import {
   generateSweep,
   joinSamples,
   measureDiscontinuity,
-  measureFrequencyHz,
   measureLargestError,
   measureLongestGap,
-  measurePeak,
   measurePeriodError,
 } from '../../../audio/testing/signals';
+import { measureFrequencyHz, measurePeak } from '../../../media/samples';
 import { createHostPlayerHarness } from '../hostPlayerHarness';
 import { audioApiAddon } from '../installAudioApi';
 

@@ -3,13 +3,12 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
-import { measureFrequencyHz } from '../../../audio/testing/signals';
+import { measureFrequencyHz, measurePeak } from '../../../media/samples';
 import {
   decodeWithFfmpeg,
   probeFile,
   runFfmpeg,
 } from '../../../fixtures/ffmpegCli';
-import { measurePeak } from '../../../media/samples';
 import { decodeWav, encodeWav } from '../../../media/wav';
 import { generateTone } from '../../../testing/generateTrack';
 import { BUILD_DIRECTORY } from '../../loadAddon';
