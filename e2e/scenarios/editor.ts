@@ -119,6 +119,23 @@ export const scenarios = [
     await waitUntilSettled(page);
     await holdSliderDrag(page, 'Loop end', 40);
   }),
+  createScenario(
+    'advanced',
+    {
+      ...SHIFTED_PROJECT,
+      settings: { ...SHIFTED_PROJECT.settings, ...LOOPED, normalize: true },
+    },
+    'Advanced',
+  ),
+  createScenario('notice', SAMPLE_PROJECT, 'Tempo', async page => {
+    await page.evaluate(async () => {
+      const database = await window.previewServices.openDatabase();
+      database.runTransaction = () =>
+        Promise.reject(new Error('injected failure'));
+    });
+    await pressButton(page, 'One second shorter');
+    await page.getByText(/could not be saved/).waitFor();
+  }),
   createScenario('key', SHIFTED_PROJECT, 'Key'),
   createScenario(
     'key-fine-percent',

@@ -121,7 +121,10 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  panel: { paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.md },
+  panel: {
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: SPACING.md - SPACING.xs,
+  },
   // The shadow fades out the content that scrolls toward the menu.
   menu: {
     alignItems: 'center',

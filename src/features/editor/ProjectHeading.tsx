@@ -97,7 +97,7 @@ export function ProjectHeading() {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  heading: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.md },
+  heading: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.sm },
   titleInput: {
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,

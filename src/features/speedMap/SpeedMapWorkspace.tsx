@@ -2,7 +2,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dialog } from '../../components/Dialog';
-import { useBottomPadding } from '../../components/Screen';
 import { clamp } from '../../core/clamp';
 import { PAGE_MARGIN, SPACING } from '../../theme';
 import { GuideLink } from '../editor/GuideLink';
@@ -48,9 +47,7 @@ export function SpeedMapWorkspace() {
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{
-          paddingBottom: useBottomPadding() - SPACING.md,
-        }}
+        style={{ marginBottom: bottom }}
       >
         <SpeedMapHeading />
         <SpeedGraph
