@@ -3,7 +3,7 @@ import type { EditSettings } from './editSettings';
 import { mapToResultMs, mapToSourceMs, type TimeMap } from './timeMap';
 
 /** Result time. */
-export const MIN_LOOP_DURATION_MS = 500;
+const MIN_LOOP_DURATION_MS = 500;
 export const LOOP_NUDGE_MS = 100;
 const DEFAULT_LOOP_DURATION_MS = 8000;
 

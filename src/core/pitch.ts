@@ -3,8 +3,8 @@ import type { KeyInputUnit } from './editSettings';
 
 export const SEMITONES_PER_OCTAVE = 12;
 export const MAX_SEMITONES = 12;
-export const MIN_PITCH_PERCENT = -50;
-export const MAX_PITCH_PERCENT = 100;
+const MIN_PITCH_PERCENT = -50;
+const MAX_PITCH_PERCENT = 100;
 
 const CENTS_PER_SEMITONE = 100;
 

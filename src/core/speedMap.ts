@@ -8,7 +8,7 @@ import {
 
 export const MAX_POINT_COUNT = 64;
 /** Keeps neighbouring points distinguishable at the closest zoom. */
-export const MIN_POINT_GAP_MS = 100;
+const MIN_POINT_GAP_MS = 100;
 
 /** This factor takes any speed to the upper limit, and its inverse to the lower limit. */
 const MAX_FIT_FACTOR = MAX_TEMPO_PERCENT / MIN_TEMPO_PERCENT;

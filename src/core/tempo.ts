@@ -112,7 +112,7 @@ export function stepTargetDuration(
   return clamp(shownMs + changeMs, minMs, maxMs);
 }
 
-export function roundTempoPercent(tempoPercent: number): number {
+function roundTempoPercent(tempoPercent: number): number {
   'worklet';
   return Math.round(tempoPercent * 10) / 10;
 }

@@ -14,10 +14,6 @@ export function togglePlayback(): AppThunk {
       : player.play();
 }
 
-export function pausePlayback(): AppThunk {
-  return (_, __, { player }) => player.pause();
-}
-
 export function seekToSourceMs(sourceMs: number): AppThunk {
   return (_, __, { player }) => player.seek(sourceMs);
 }
