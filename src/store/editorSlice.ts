@@ -9,6 +9,7 @@ import {
   settingsEdited,
 } from './editorActions';
 import { tabSelected } from './editorViewSlice';
+import { draftEdited, draftEditRedone, draftEditUndone } from './speedMapDraft';
 
 export type AudioLoad =
   | { status: 'opening' }
@@ -31,6 +32,9 @@ interface EditorState {
   isOriginalPlaying: boolean;
   invalidEntry: InvalidEntry | null;
 }
+
+const isSettingsChange = isAnyOf(settingsEdited, editUndone, editRedone);
+const isDraftChange = isAnyOf(draftEdited, draftEditUndone, draftEditRedone);
 
 const initialState: EditorState = {
   projectId: null,
@@ -71,8 +75,11 @@ export const editorSlice = createSlice({
       .addCase(tabSelected, state => {
         state.invalidEntry = null;
       })
-      .addMatcher(isAnyOf(settingsEdited, editUndone, editRedone), state => {
+      .addMatcher(isSettingsChange, state => {
         state.invalidEntry = null;
+      })
+      // The preview switches back from the original, so that a change is heard.
+      .addMatcher(isAnyOf(isSettingsChange, isDraftChange), state => {
         state.isOriginalPlaying = false;
       }),
 });

@@ -23,18 +23,15 @@ export function seekToResultMs(resultMs: number): AppThunk {
     player.seek(mapToSourceMs(selectTimeMap(getState()), resultMs));
 }
 
-/** Keeps the player's settings and lock-screen title equal to the store's. */
+/** Keeps the player's settings and lock-screen title equal to the store's. It ignores unchanged values. */
 export function startPlayerSync(startListening: StartListening): void {
   startListening({
     predicate: (_, state) =>
       selectHasOpenProject(state) && state.editor.audio.status === 'ready',
-    effect(_, { getState, getOriginalState, extra: { player } }) {
+    effect(_, { getState, extra: { player } }) {
       const state = getState();
       player.updateSettings(selectPlaybackSettings(state));
-      const { title } = selectOpenProject(state);
-      if (title !== selectOpenProject(getOriginalState()).title) {
-        player.setTitle(title);
-      }
+      player.setTitle(selectOpenProject(state).title);
     },
   });
 }

@@ -1,4 +1,4 @@
-import { nanoid, type UnknownAction } from '@reduxjs/toolkit';
+import { nanoid } from '@reduxjs/toolkit';
 import areEqual from 'fast-deep-equal';
 import { getFlatDurationMs } from '../core/editSettings';
 import { getExactDurationMs } from '../core/project';
@@ -27,12 +27,9 @@ import {
   selectSettings,
   selectTimeMap,
 } from './editorSelectors';
-import { originalToggled } from './editorSlice';
 import {
   draftClosed,
   draftEdited,
-  draftEditRedone,
-  draftEditUndone,
   draftOpened,
   pointSelected,
   selectDraftPoints,
@@ -84,24 +81,6 @@ export function enableSpeedMap(): AppThunk {
   };
 }
 
-/** Switches the preview back from the original, so that the change is heard. */
-function changeHistory(action: UnknownAction): AppThunk {
-  return (dispatch, getState) => {
-    dispatch(action);
-    if (getState().editor.isOriginalPlaying) {
-      dispatch(originalToggled());
-    }
-  };
-}
-
-export function undoDraftEdit(): AppThunk {
-  return changeHistory(draftEditUndone());
-}
-
-export function redoDraftEdit(): AppThunk {
-  return changeHistory(draftEditRedone());
-}
-
 /** Returns whether the points changed. An edit that changes nothing adds no undo step. */
 function editDraft(
   getNextPoints: (points: SpeedMap) => SpeedMap,
@@ -112,7 +91,7 @@ function editDraft(
     const nextPoints = getNextPoints(points);
     const hasChanged = !areEqual(points, nextPoints);
     if (hasChanged) {
-      dispatch(changeHistory(draftEdited(nextPoints, group)));
+      dispatch(draftEdited(nextPoints, group));
     }
     return hasChanged;
   };

@@ -5,10 +5,11 @@ import { TopBar } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
+  draftEditRedone,
+  draftEditUndone,
   selectCanRedoDraftEdit,
   selectHasDraftEdits,
 } from '../../store/speedMapDraft';
-import { redoDraftEdit, undoDraftEdit } from '../../store/speedMapThunks';
 import { SPACING } from '../../theme';
 import { HistoryButtons } from '../editor/HistoryButtons';
 
@@ -40,8 +41,8 @@ export function SpeedMapTopBar({
       <HistoryButtons
         canUndo={canUndo}
         canRedo={canRedo}
-        onUndo={() => dispatch(undoDraftEdit())}
-        onRedo={() => dispatch(redoDraftEdit())}
+        onUndo={() => dispatch(draftEditUndone())}
+        onRedo={() => dispatch(draftEditRedone())}
       />
       <Button label="Done" isCompact onPress={onDone} style={styles.done} />
     </TopBar>
