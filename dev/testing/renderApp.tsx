@@ -34,6 +34,11 @@ async function waitForEditor(): Promise<void> {
   await screen.findByRole('tab', { name: 'Tempo' });
 }
 
+/** Resolves when the Editor has loaded its audio. */
+export async function waitUntilPlayable(): Promise<void> {
+  await screen.findByRole('button', { name: 'Play', disabled: false });
+}
+
 /** Stores a project with a generated tone. Call it before renderApp. */
 export function addProject(
   services: TestServices,

@@ -8,6 +8,7 @@ import {
   openProject,
   pressButton,
   renderApp,
+  waitUntilPlayable,
 } from '../../dev/testing/renderApp';
 import { App } from '../App';
 import { convertMsToFrames } from '../core/pcm';
@@ -52,7 +53,7 @@ describe('React commits on fewer than a third of the frames', () => {
       </Profiler>,
     );
     await openProject();
-    await screen.findByRole('button', { name: 'Play', disabled: false });
+    await waitUntilPlayable();
   });
 
   afterEach(() => jest.useRealTimers());

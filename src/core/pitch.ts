@@ -65,12 +65,18 @@ export function convertPercentToSemitones(percent: number): number {
   return roundSemitones(SEMITONES_PER_OCTAVE * Math.log2(1 + percent / 100));
 }
 
-export function formatSign(value: number): string {
+function formatSign(value: number): string {
   'worklet';
   if (value === 0) {
     return '';
   }
   return value > 0 ? '+' : '−';
+}
+
+/** `+6`, `−12` or `0`. */
+export function formatSignedInteger(value: number): string {
+  'worklet';
+  return formatSign(value) + Math.abs(value);
 }
 
 /** `+2.0`, `−0.5` or `0.0`. */

@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   createThemedStyles,
   LINE_WIDTH,
+  KEYBOARD_CLEARANCE,
   PAGE_MARGIN,
   SPACING,
 } from '../../theme';
@@ -42,8 +43,6 @@ const MAX_WAVEFORM_HEIGHT = 210;
 const OTHER_CONTENT_HEIGHT = 706;
 /** The transport is this child of the scroll view, and stays in reach while the rest scrolls. */
 const STICKY_CHILD_INDICES = [2];
-/** Keeps a field's error message above the keyboard too. */
-const KEYBOARD_CLEARANCE = 64;
 
 export function EditorWorkspace() {
   const styles = useStyles();

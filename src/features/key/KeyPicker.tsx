@@ -14,7 +14,7 @@ import {
   type KeyMode,
   type MusicalKey,
 } from '../../core/musicalKey';
-import { formatSign } from '../../core/pitch';
+import { formatSignedInteger } from '../../core/pitch';
 import { settingsEdited } from '../../store/editorActions';
 import { selectOriginalKey, selectSettings } from '../../store/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -105,10 +105,9 @@ export function KeyPicker({ onDone }: { onDone(): void }) {
         label="Destination key"
         mode={originalKey.mode}
         selectedTonic={transposeKey(originalKey, semitones).tonic}
-        getCaption={tonic => {
-          const shift = getNearestShift(originalKey.tonic, tonic);
-          return formatSign(shift) + Math.abs(shift);
-        }}
+        getCaption={tonic =>
+          formatSignedInteger(getNearestShift(originalKey.tonic, tonic))
+        }
         onSelect={key => {
           dispatch(setSemitones(getNearestShift(originalKey.tonic, key.tonic)));
           onDone();

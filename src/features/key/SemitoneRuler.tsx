@@ -20,7 +20,11 @@ import { getAdjustableProps } from '../../components/adjustable';
 import { createFillPaint, drawAxisLabel } from '../../components/drawing';
 import { useLayoutWidth } from '../../components/useLayoutWidth';
 import { clamp } from '../../core/clamp';
-import { describeInterval, formatSign, MAX_SEMITONES } from '../../core/pitch';
+import {
+  describeInterval,
+  formatSignedInteger,
+  MAX_SEMITONES,
+} from '../../core/pitch';
 import { useAppDispatch } from '../../store/hooks';
 import { changeSemitones, setSemitones } from '../../store/keyThunks';
 import { useCanvasFont, useColors } from '../../theme';
@@ -90,7 +94,7 @@ export function SemitoneRuler({ semitones }: { semitones: number }) {
               canvas,
               font,
               labelPaint,
-              formatSign(step) + Math.abs(step),
+              formatSignedInteger(step),
               x,
               RULER_LABEL_BASELINE,
               width,

@@ -3,7 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dialog } from '../../components/Dialog';
 import { clamp } from '../../core/clamp';
-import { PAGE_MARGIN, SPACING } from '../../theme';
+import { KEYBOARD_CLEARANCE, PAGE_MARGIN, SPACING } from '../../theme';
 import { GuideLink } from '../editor/GuideLink';
 import { Transport } from '../transport/Transport';
 import { usePlayhead } from '../transport/usePlayhead';
@@ -20,8 +20,6 @@ import { useSubmitAction } from './useSubmitAction';
 const MIN_GRAPH_HEIGHT = 236;
 const MAX_GRAPH_HEIGHT = 480;
 const OTHER_CONTENT_HEIGHT = 432;
-/** Keeps a field's error message above the keyboard too. */
-const KEYBOARD_CLEARANCE = 64;
 
 export function SpeedMapWorkspace() {
   const playhead = usePlayhead();

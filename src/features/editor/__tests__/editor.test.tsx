@@ -22,6 +22,7 @@ import {
   renderEditor,
   restartApp,
   selectTab,
+  waitUntilPlayable,
 } from '../../../../dev/testing/renderApp';
 
 const PROJECT = { durationMs: 80_000, keyEstimate: 'inconclusive' };
@@ -97,7 +98,7 @@ describe('undo', () => {
 describe('saving', () => {
   test('a drag of 60 frames writes to the database once', async () => {
     const services = await renderEditor(PROJECT);
-    await screen.findByRole('button', { name: 'Play', disabled: false });
+    await waitUntilPlayable();
     const runTransaction = jest.spyOn(
       await services.openDatabase(),
       'runTransaction',
@@ -113,7 +114,7 @@ describe('saving', () => {
 
   test('a failed save is shown, and the edit stays on screen', async () => {
     const services = await renderEditor(PROJECT);
-    await screen.findByRole('button', { name: 'Play', disabled: false });
+    await waitUntilPlayable();
     jest
       .spyOn(await services.openDatabase(), 'runTransaction')
       .mockRejectedValueOnce(new Error('disk I/O error'));
@@ -124,7 +125,7 @@ describe('saving', () => {
 
   test('a failed save is repeated when the Editor closes', async () => {
     const services = await renderEditor(PROJECT);
-    await screen.findByRole('button', { name: 'Play', disabled: false });
+    await waitUntilPlayable();
     jest
       .spyOn(await services.openDatabase(), 'runTransaction')
       .mockRejectedValueOnce(new Error('disk I/O error'));
@@ -166,7 +167,7 @@ describe('title', () => {
 describe('playback', () => {
   test('a screen reader seeks in steps of five seconds', async () => {
     await renderEditor(PROJECT);
-    await screen.findByRole('button', { name: 'Play', disabled: false });
+    await waitUntilPlayable();
     adjustSlider('Playback position', 'increment');
     await waitFor(() =>
       expect(screen.getByTestId('position')).toHaveTextContent('5.0 s'),
@@ -175,7 +176,7 @@ describe('playback', () => {
 
   test('a tap on the waveform seeks', async () => {
     await renderEditor(PROJECT);
-    await screen.findByRole('button', { name: 'Play', disabled: false });
+    await waitUntilPlayable();
     const tap = createGestureController('waveform-tap');
     tap.begin();
     tap.activate({ x: 10_000 });
@@ -187,7 +188,7 @@ describe('playback', () => {
 
   test('a drag that a pinch cancels does not seek', async () => {
     await renderEditor(PROJECT);
-    await screen.findByRole('button', { name: 'Play', disabled: false });
+    await waitUntilPlayable();
     const drag = createGestureController('waveform-drag');
     drag.begin({ x: 0 });
     drag.activate({ x: 0 });

@@ -3,7 +3,7 @@ import {
   convertSemitonesToPercent,
   describeInterval,
   formatPitchPercent,
-  formatSign,
+  formatSignedInteger,
   formatSignedTenths,
   getPitchRatio,
   MAX_SEMITONES,
@@ -102,7 +102,7 @@ function drawFrame(painter: Painter, seconds: number): void {
     drawTick(
       painter,
       CENTER_X + tick * TICK_DISTANCE,
-      tick % 6 === 0 ? formatSign(tick) + Math.abs(tick) : null,
+      tick % 6 === 0 ? formatSignedInteger(tick) : null,
     );
   }
   fillRect(painter, {

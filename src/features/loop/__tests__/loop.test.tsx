@@ -6,7 +6,11 @@ import {
   pressSwitch,
   readStoredSettings,
 } from '../../../../dev/testing/editorInteractions';
-import { pressButton, renderEditor } from '../../../../dev/testing/renderApp';
+import {
+  pressButton,
+  renderEditor,
+  waitUntilPlayable,
+} from '../../../../dev/testing/renderApp';
 
 const PROJECT = { durationMs: 40_000, keyEstimate: 'inconclusive' };
 const LOOPED_PROJECT = {
@@ -16,7 +20,7 @@ const LOOPED_PROJECT = {
 
 async function renderReadyEditor(project) {
   const services = await renderEditor(project);
-  await screen.findByRole('button', { name: 'Play', disabled: false });
+  await waitUntilPlayable();
   return services;
 }
 
